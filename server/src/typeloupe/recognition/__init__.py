@@ -1,0 +1,1 @@
+"""Font recognition: a crop as an array in, ranked candidates out."""

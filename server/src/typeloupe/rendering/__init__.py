@@ -1,0 +1,1 @@
+"""The text renderer that previews, the index, fitting and training share."""
