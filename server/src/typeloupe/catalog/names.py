@@ -1,0 +1,70 @@
+"""The vocabulary of family and style names."""
+
+import re
+import unicodedata
+
+REGULAR_WEIGHT = 400
+NORMAL_WIDTH_PERCENT = 100.0
+
+WEIGHT_NAMES = {
+    100: "Thin",
+    200: "ExtraLight",
+    300: "Light",
+    400: "Regular",
+    500: "Medium",
+    600: "SemiBold",
+    700: "Bold",
+    800: "ExtraBold",
+    900: "Black",
+    1000: "ExtraBlack",
+}
+WIDTH_NAMES = {
+    25.0: "SuperCondensed",
+    50.0: "UltraCondensed",
+    62.5: "ExtraCondensed",
+    75.0: "Condensed",
+    87.5: "SemiCondensed",
+    100.0: "",
+    112.5: "SemiExpanded",
+    125.0: "Expanded",
+    150.0: "ExtraExpanded",
+    200.0: "UltraExpanded",
+}
+_WEIGHTS_BY_KEYWORD = {name.lower(): weight for weight, name in WEIGHT_NAMES.items()} | {
+    "hairline": 100,
+    "ultralight": 200,
+    "semilight": 350,
+    "book": 400,
+    "demibold": 600,
+    "ultrabold": 800,
+    "heavy": 800,
+}
+
+
+def normalize_name(name: str) -> str:
+    """Return the form in which names are compared, so that "Semi Bold" equals "SemiBold".
+
+    Font ids derive from this form: changing it changes the ids of future imports.
+    """
+    return re.sub(r"[\s_.,-]", "", unicodedata.normalize("NFKC", name).casefold())
+
+
+def compose_style_name(weight: int, is_italic: bool, *qualifiers: str) -> str:
+    """Return a name such as "Condensed Bold Italic". Empty `qualifiers` are left out."""
+    named_weight = min(WEIGHT_NAMES, key=lambda candidate: abs(candidate - weight))
+    words = [*qualifiers]
+    if named_weight != REGULAR_WEIGHT:
+        words.append(WEIGHT_NAMES[named_weight])
+    if is_italic:
+        words.append("Italic")
+    return " ".join(filter(None, words)) or WEIGHT_NAMES[REGULAR_WEIGHT]
+
+
+def parse_weight(style_name: str) -> int | None:
+    """Return the CSS weight that `style_name` names, or None if it names none."""
+    keywords = [keyword for keyword in _WEIGHTS_BY_KEYWORD if keyword in normalize_name(style_name)]
+    return _WEIGHTS_BY_KEYWORD[max(keywords, key=len)] if keywords else None
+
+
+def is_italic_name(style_name: str) -> bool:
+    return re.search("italic|oblique|slanted", style_name, re.IGNORECASE) is not None
