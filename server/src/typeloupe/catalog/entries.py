@@ -1,10 +1,13 @@
 """What a source of fonts offers to the catalog, before anything is stored."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
 from pathlib import Path
 
+from typeloupe.catalog.errors import UnusableFontError
 from typeloupe.catalog.licenses import License
 
 EARLIEST_RELEASE_DATE = date(2000, 1, 1)
@@ -80,3 +83,11 @@ class SkippedFont:
 class FontListing:
     entries: list[FontEntry] = field(default_factory=list)
     skipped_fonts: list[SkippedFont] = field(default_factory=list)
+
+    @contextmanager
+    def skip_unusable(self, path: Path) -> Iterator[None]:
+        """Record `path` as skipped if the block raises `UnusableFontError`."""
+        try:
+            yield
+        except UnusableFontError as error:
+            self.skipped_fonts.append(SkippedFont(str(path), str(error)))

@@ -1,5 +1,8 @@
 """Exceptions of the catalog."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 
 class UnusableFontError(Exception):
     """One font cannot be imported. The message is the reason for skipping it."""
@@ -22,3 +25,13 @@ class StaleIndexError(Exception):
             f"{stale_font_count} fonts are not indexed with model version {model_version}. "
             "Run `flask catalog rebuild-index`."
         )
+
+
+@contextmanager
+def convert_font_errors() -> Iterator[None]:
+    """Raise `UnusableFontError` for any failure: fontTools raises many types for a corrupt file."""
+    try:
+        yield
+    except Exception as error:
+        detail = str(error) or type(error).__name__
+        raise UnusableFontError(f"not a readable font file ({detail})") from error

@@ -49,10 +49,10 @@ def normalize_name(name: str) -> str:
     return re.sub(r"[\s_.,-]", "", unicodedata.normalize("NFKC", name).casefold())
 
 
-def compose_style_name(weight: int, is_italic: bool, *qualifiers: str) -> str:
-    """Return a name such as "Condensed Bold Italic". Empty `qualifiers` are left out."""
+def compose_style_name(weight: int, is_italic: bool, qualifier: str = "") -> str:
+    """Return a name such as "Condensed Bold Italic", where "Condensed" is the `qualifier`."""
     named_weight = min(WEIGHT_NAMES, key=lambda candidate: abs(candidate - weight))
-    words = [*qualifiers]
+    words = [qualifier]
     if named_weight != REGULAR_WEIGHT:
         words.append(WEIGHT_NAMES[named_weight])
     if is_italic:
@@ -68,3 +68,11 @@ def parse_weight(style_name: str) -> int | None:
 
 def is_italic_name(style_name: str) -> bool:
     return re.search("italic|oblique|slanted", style_name, re.IGNORECASE) is not None
+
+
+def extract_qualifier(style_name: str) -> str:
+    """Return the words that name neither weight nor slope: "Narrow" for "Narrow Semi Bold"."""
+    joined_name = re.sub(r"(?i)\b(semi|demi|extra|ultra)[ -]", r"\1", style_name)
+    return " ".join(
+        word for word in joined_name.split() if not (parse_weight(word) or is_italic_name(word))
+    )

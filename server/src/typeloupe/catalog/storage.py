@@ -1,12 +1,14 @@
 """Font files under FONT_DIRECTORY, named by the content hash of the imported face."""
 
 from collections.abc import Mapping
+from io import BytesIO
 from pathlib import Path
 from uuid import uuid4
 
 from fontTools.ttLib import TTFont
 
 from typeloupe.catalog.entries import FaceFile
+from typeloupe.catalog.errors import convert_font_errors
 from typeloupe.rendering.fonts import FontSource
 
 
@@ -21,6 +23,17 @@ def get_stored_source(
     return FontSource(path, tuple(sorted(axis_values.items())))
 
 
+@convert_font_errors()
+def _extract_face(file: FaceFile) -> bytes:
+    output = BytesIO()
+    with TTFont(
+        file.path, fontNumber=file.face_index, recalcBBoxes=False, recalcTimestamp=False
+    ) as font:
+        font.flavor = None
+        font.save(output, reorderTables=None)
+    return output.getvalue()
+
+
 def store_face(font_directory: Path, file: FaceFile) -> Path:
     """Store `file` as an uncompressed single-face font, unless it is stored already."""
     stored_path = get_stored_path(font_directory, file.content_hash)
@@ -29,9 +42,5 @@ def store_face(font_directory: Path, file: FaceFile) -> Path:
     stored_path.parent.mkdir(parents=True, exist_ok=True)
     # The rename is atomic, so an interrupted import leaves no truncated font behind.
     temporary_path = stored_path.with_suffix(f".{uuid4().hex}.tmp")
-    with TTFont(
-        file.path, fontNumber=file.face_index, recalcBBoxes=False, recalcTimestamp=False
-    ) as font:
-        font.flavor = None
-        font.save(temporary_path, reorderTables=None)
+    temporary_path.write_bytes(_extract_face(file))
     return temporary_path.replace(stored_path)
