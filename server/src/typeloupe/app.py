@@ -1,16 +1,54 @@
 """The application factory."""
 
-from flask import Flask
+from importlib.metadata import version
 
+from flask_openapi import Info, OpenAPI
+
+from typeloupe.api import health
+from typeloupe.api.access_log import init_access_log
+from typeloupe.api.error_handlers import handle_validation_error, register_error_handlers
+from typeloupe.api.rate_limits import init_rate_limits
+from typeloupe.api.schemas import ErrorResponse
+from typeloupe.api.security import init_security
+from typeloupe.catalog import views as catalog_views
 from typeloupe.database import init_database
 from typeloupe.database_admin import database_cli
+from typeloupe.logs import configure_logging
+from typeloupe.matches import views as match_views
+from typeloupe.retention import schedule_cleanup
 from typeloupe.settings import INSTANCE_DIRECTORY, Settings, load_settings
+from typeloupe.task_queue import init_celery
+from typeloupe.uploads import views as upload_views
+
+# Holds an incompressible 1600 x 1600 px image with four 8-bit channels.
+MAX_BODY_BYTES = 12 * 1024 * 1024
 
 
-def create_app(settings: Settings | None = None) -> Flask:
+def create_app(settings: Settings | None = None) -> OpenAPI:
+    """Build the Flask app and its Celery app, which is `app.extensions["celery"]`."""
     settings = settings or load_settings()
-    app = Flask("typeloupe", instance_path=str(INSTANCE_DIRECTORY), static_folder=None)
-    app.config["SETTINGS"] = settings
+    configure_logging()
+    app = OpenAPI(
+        "typeloupe",
+        info=Info(title="Typeloupe", version=version("typeloupe")),
+        doc_ui=False,
+        instance_path=str(INSTANCE_DIRECTORY),
+        static_folder=None,
+        validation_error_callback=handle_validation_error,
+        validation_error_model=ErrorResponse,
+    )
+    # openapi-typescript does not read the default version, 3.2.
+    app.openapi_version = "3.1.0"
+    app.config.update(MAX_CONTENT_LENGTH=MAX_BODY_BYTES, SETTINGS=settings)
+
     init_database(app, settings.database_url)
+    schedule_cleanup(init_celery(app, settings))
+    init_access_log(app)
+    init_security(app, settings)
+    init_rate_limits(app, settings)
+    register_error_handlers(app)
+
+    for views in (upload_views, match_views, catalog_views, health):
+        app.register_api(views.blueprint)
     app.cli.add_command(database_cli)
     return app

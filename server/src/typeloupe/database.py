@@ -1,13 +1,16 @@
 """The SQLAlchemy extension and the base class of all models."""
 
+from contextlib import suppress
 from datetime import datetime
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, MetaData, Text, exc, make_url
 from sqlalchemy.orm import DeclarativeBase, registry
 
 CONNECTION_TIMEOUT_SECONDS = 3
+CONNECTIONS_PER_PROCESS = 10
+DATABASE_OUTAGE_ERRORS = (exc.InterfaceError, exc.OperationalError, exc.TimeoutError)
 
 
 class Base(DeclarativeBase):
@@ -39,7 +42,17 @@ def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "connect_args": {"connect_timeout": CONNECTION_TIMEOUT_SECONDS},
         "hide_parameters": True,
+        "max_overflow": 0,
         "pool_pre_ping": True,
+        "pool_size": CONNECTIONS_PER_PROCESS,
         "pool_timeout": CONNECTION_TIMEOUT_SECONDS,
     }
     db.init_app(app)
+    app.teardown_appcontext(_end_transaction)
+
+
+def _end_transaction(_error: BaseException | None) -> None:
+    # Runs before Flask-SQLAlchemy's teardown, where a lost connection would turn a finished
+    # response into a 500.
+    with suppress(*DATABASE_OUTAGE_ERRORS):
+        db.session.rollback()
