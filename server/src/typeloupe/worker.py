@@ -1,5 +1,7 @@
 """The entry point of Celery's worker and beat."""
 
+import logging
+
 from celery.signals import worker_process_init
 
 from typeloupe.app import create_app
@@ -14,3 +16,4 @@ def prepare_worker_process(**_: object) -> None:
     # ONNX Runtime sessions do not survive a fork, so each child process loads its own.
     with flask_app.app_context():
         preload_recognition()
+    logging.getLogger(__name__).info("The worker process is ready")

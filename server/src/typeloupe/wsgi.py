@@ -1,5 +1,7 @@
 """The entry point of Gunicorn and of the development server."""
 
+import logging
+
 from typeloupe.app import create_app
 from typeloupe.database_admin import report_database_errors
 from typeloupe.matches.tasks import preload_recognition
@@ -12,3 +14,5 @@ if app.extensions["celery"].conf.task_always_eager:
     with app.app_context(), report_database_errors():
         preload_recognition()
         delete_expired_data.delay()
+
+logging.getLogger(__name__).info("The web process is ready")
