@@ -1,0 +1,37 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text';
+import { spacing, useAppTheme } from '../ui/theme';
+import { useIsShortScreen } from '../ui/useIsShortScreen';
+
+const LIGHT_ARTWORK = require('../../../assets/hero-light.png') as number;
+const DARK_ARTWORK = require('../../../assets/hero-dark.png') as number;
+
+/** The artwork takes whatever height the rest of Home leaves. */
+export function Hero() {
+  const { t } = useTranslation('home');
+  const { dark } = useAppTheme();
+  const isShortScreen = useIsShortScreen();
+  return (
+    <View style={styles.hero}>
+      <Image
+        source={dark ? DARK_ARTWORK : LIGHT_ARTWORK}
+        contentFit="contain"
+        alt=""
+        style={styles.artwork}
+      />
+      <Text variant={isShortScreen ? 'heading' : 'title'} role="heading">
+        {t('headline')}
+      </Text>
+      <Text variant={isShortScreen ? 'caption' : 'body'} color="onSurfaceVariant">
+        {t('tagline')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, gap: spacing.xs },
+  artwork: { flexGrow: 1, minHeight: 96, marginBottom: spacing.xs },
+});
