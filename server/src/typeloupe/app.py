@@ -6,6 +6,7 @@ from flask_openapi import Info, OpenAPI
 
 from typeloupe.api import health
 from typeloupe.api.access_log import init_access_log
+from typeloupe.api.body_limits import init_body_limits
 from typeloupe.api.error_handlers import handle_validation_error, register_error_handlers
 from typeloupe.api.rate_limits import init_rate_limits
 from typeloupe.api.schemas import ErrorResponse
@@ -19,9 +20,6 @@ from typeloupe.retention import schedule_cleanup
 from typeloupe.settings import INSTANCE_DIRECTORY, Settings, load_settings
 from typeloupe.task_queue import init_celery
 from typeloupe.uploads import views as upload_views
-
-# Holds an incompressible 1600 x 1600 px image with four 8-bit channels.
-MAX_BODY_BYTES = 12 * 1024 * 1024
 
 
 def create_app(settings: Settings | None = None) -> OpenAPI:
@@ -39,13 +37,16 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     )
     # openapi-typescript does not read the default version, 3.2.
     app.openapi_version = "3.1.0"
-    app.config.update(MAX_CONTENT_LENGTH=MAX_BODY_BYTES, SETTINGS=settings)
+    app.config["SETTINGS"] = settings
 
     init_database(app, settings.database_url)
     schedule_cleanup(init_celery(app, settings))
+
+    # Each request passes these in this order.
     init_access_log(app)
     init_security(app, settings)
     init_rate_limits(app, settings)
+    init_body_limits(app)
     register_error_handlers(app)
 
     for views in (upload_views, match_views, catalog_views, health):

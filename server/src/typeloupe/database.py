@@ -55,4 +55,4 @@ def _end_transaction(_error: BaseException | None) -> None:
     # Runs before Flask-SQLAlchemy's teardown, where a lost connection would turn a finished
     # response into a 500.
     with suppress(*DATABASE_OUTAGE_ERRORS):
-        db.session.rollback()
+        db.session.close()

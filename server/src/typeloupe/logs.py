@@ -3,23 +3,18 @@
 import logging
 import re
 import traceback
-from typing import Any
 
-LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 QUERY_STRING_PATTERN = re.compile(r"\?\S.*")
 
 
 class RedactingFormatter(logging.Formatter):
     """Omits query strings and exception messages, in which libraries quote their input."""
 
-    def __init__(self) -> None:
-        super().__init__(LOG_FORMAT)
-
-    def formatMessage(self, record: logging.LogRecord) -> str:  # noqa: N802 (overrides)
-        return QUERY_STRING_PATTERN.sub("?[redacted]", super().formatMessage(record))
-
-    def formatException(self, exc_info: Any) -> str:  # noqa: N802 (overrides)
-        return _format_trace(exc_info[1])
+    def format(self, record: logging.LogRecord) -> str:
+        message = QUERY_STRING_PATTERN.sub("?[redacted]", record.getMessage())
+        line = f"{self.formatTime(record)} {record.levelname} {record.name}: {message}"
+        error = record.exc_info[1] if record.exc_info else None
+        return f"{line}\n{_format_trace(error)}" if error else line
 
 
 def _format_trace(error: BaseException) -> str:

@@ -11,6 +11,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 REPOSITORY_DIRECTORY = SERVER_DIRECTORY.parent
 INSTANCE_DIRECTORY = SERVER_DIRECTORY / "instance"
+ENV_FILE = REPOSITORY_DIRECTORY / ".env"
 
 
 def _validate_rate_limit(rate_limit: str) -> str:
@@ -25,9 +26,7 @@ RepositoryPath = Annotated[Path, AfterValidator(lambda path: REPOSITORY_DIRECTOR
 
 
 class _EnvironmentSettings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_file=REPOSITORY_DIRECTORY / ".env", extra="ignore", frozen=True
-    )
+    model_config = SettingsConfigDict(env_file=ENV_FILE, extra="ignore", frozen=True)
 
 
 class _ConfigurationSelector(_EnvironmentSettings):
@@ -62,11 +61,12 @@ class DevelopmentSettings(Settings):
     match_rate_limit: RateLimit = "60000/minute"
 
 
-def load_settings() -> Settings:
+def load_settings(env_file: Path = ENV_FILE) -> Settings:
     """Read the settings, or exit with one line that names each missing or invalid one."""
     try:
-        is_development = _ConfigurationSelector().typeloupe_env == "development"
-        return DevelopmentSettings() if is_development else Settings()
+        if _ConfigurationSelector(_env_file=env_file).typeloupe_env == "development":
+            return DevelopmentSettings(_env_file=env_file)
+        return Settings(_env_file=env_file)
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit(f"Invalid settings (see .env.example). {'; '.join(problems)}") from None

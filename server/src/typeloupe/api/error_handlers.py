@@ -3,11 +3,11 @@
 import logging
 from http import HTTPStatus
 
-from flask import Flask, Response, request
+from flask import Flask, Response
 from flask.typing import ResponseReturnValue
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
-from werkzeug.exceptions import HTTPException, MethodNotAllowed, RequestEntityTooLarge
+from werkzeug.exceptions import HTTPException, MethodNotAllowed
 
 from typeloupe import errors
 from typeloupe.api.schemas import ErrorResponse
@@ -40,7 +40,6 @@ def register_error_handlers(app: Flask) -> None:
         app.register_error_handler(error_type, _handle_domain_error)
     for error_type in DATABASE_OUTAGE_ERRORS:
         app.register_error_handler(error_type, _handle_database_outage)
-    app.register_error_handler(RequestEntityTooLarge, _handle_large_request)
     # Flask logs any other exception and passes it here as an InternalServerError.
     app.register_error_handler(HTTPException, _handle_http_error)
 
@@ -60,6 +59,8 @@ def handle_validation_error(error: ValidationError) -> Response:
 
 
 def _describe_problem(problem: ErrorDetails) -> str:
+    if problem["type"] == "model_type" and not problem["loc"]:
+        return "The body must be a JSON object, sent as application/json"
     field_path = ".".join(str(part) for part in problem["loc"]) or "request"
     description = f"{field_path}: {problem['msg']}"
     value = problem["input"]
@@ -77,16 +78,6 @@ def _handle_domain_error(error: Exception) -> Response:
 
 def _handle_database_outage(_error: Exception) -> Response:
     return create_error_response(503, "unavailable", "The database is unreachable")
-
-
-def _handle_large_request(_error: RequestEntityTooLarge) -> Response:
-    # A chunked body has no declared length.
-    size = request.content_length or "too many"
-    message = (
-        f"The body has {size} bytes; the limits are {request.max_content_length} bytes in all, "
-        f"{request.max_form_memory_size} bytes a text field and {request.max_form_parts} parts"
-    )
-    return create_error_response(413, "request_too_large", message)
 
 
 def _handle_http_error(error: HTTPException) -> ResponseReturnValue:

@@ -18,7 +18,6 @@ class ApiModel(BaseModel):
 
     model_config = ConfigDict(
         alias_generator=to_camel,
-        from_attributes=True,
         serialize_by_alias=True,
         use_attribute_docstrings=True,
         validate_by_name=True,

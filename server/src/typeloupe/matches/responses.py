@@ -5,7 +5,7 @@ from flask import url_for
 from typeloupe.catalog.models import Font
 from typeloupe.catalog.services import find_fonts
 from typeloupe.matches.payloads import RankedFont, Ranking
-from typeloupe.matches.schemas import EquivalentFont, FitParameters, MatchResponse, MatchResult
+from typeloupe.matches.schemas import EquivalentFont, MatchResponse, MatchResult
 from typeloupe.text import MAX_TEXT_LENGTH
 
 
@@ -30,7 +30,6 @@ def build_match_response(ranking: Ranking) -> MatchResponse:
 
 def _build_result(ranked_font: RankedFont, fonts_by_id: dict[str, Font], text: str) -> MatchResult:
     font = fonts_by_id[ranked_font.font_id]
-    fit_parameters = ranked_font.fit_parameters
     return MatchResult(
         font_id=font.id,
         score=ranked_font.score,
@@ -48,7 +47,7 @@ def _build_result(ranked_font: RankedFont, fonts_by_id: dict[str, Font], text: s
             for font_id in ranked_font.equivalent_font_ids
             if font_id in fonts_by_id
         ],
-        fit_parameters=FitParameters.model_validate(fit_parameters) if fit_parameters else None,
+        fit_parameters=ranked_font.fit_parameters,
     )
 
 

@@ -5,6 +5,7 @@ from pydantic import Field
 from typeloupe.api.schemas import ApiModel, Identifier, UserText
 from typeloupe.catalog.licenses import Category, License
 from typeloupe.catalog.schemas import FontPath
+from typeloupe.recognition.types import FitParameters
 from typeloupe.uploads.schemas import UploadPath
 
 
@@ -22,14 +23,6 @@ class EquivalentFont(ApiModel):
     name: str
     license: License
     source_url: str
-
-
-class FitParameters(ApiModel):
-    """The settings that turn the font's own text into the crop's lettering."""
-
-    letter_spacing_em: float
-    width_scale: float
-    slant_deg: float
 
 
 class MatchResult(ApiModel):

@@ -38,30 +38,16 @@ def _validate_header(image: PngImageFile) -> None:
 
 
 def _convert_to_rgb_or_rgba(image: Image.Image, bit_depth: int) -> Image.Image:
-    if image.mode in ("L", "I;16", "RGB") and "transparency" in image.info:
-        return _apply_color_key(image, bit_depth)
-    if image.has_transparency_data:
-        return image.convert("RGBA")
-    return _convert_to_rgb(image)
-
-
-def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    color_key = image.info.get("transparency")
     if image.mode == "I;16":
-        # Pillow's conversion clips 16-bit values at 255 instead of scaling them.
+        # Pillow's conversion clips 16-bit gray at 255 instead of scaling it.
         image = Image.fromarray((np.asarray(image) >> 8).astype(np.uint8))
-    return image.convert("RGB")
-
-
-def _apply_color_key(image: Image.Image, bit_depth: int) -> Image.Image:
-    """Return RGBA in which the color named by the tRNS chunk is transparent."""
-    color_key = np.array(image.info["transparency"])
-    if image.mode != "I;16":
-        # Pillow scales these pixels to 8 bits, but leaves the key at the file's bit depth.
-        color_key = color_key >> 8 if bit_depth == 16 else color_key * 255 // (2**bit_depth - 1)
-    is_visible = (np.atleast_3d(np.asarray(image)) != color_key).any(axis=2)
-    rgba_image = _convert_to_rgb(image)
-    rgba_image.putalpha(Image.fromarray(is_visible))
-    return rgba_image
+    if bit_depth == 16 and color_key is not None:
+        # The pixels have 8 bits by now, but the transparent color of the tRNS chunk still has 16.
+        image.info["transparency"] = (
+            color_key >> 8 if image.mode == "L" else tuple(channel >> 8 for channel in color_key)
+        )
+    return image.convert("RGBA" if image.has_transparency_data else "RGB")
 
 
 def _flatten_alpha(image: Image.Image) -> Image.Image:
