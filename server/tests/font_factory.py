@@ -1,16 +1,19 @@
-"""Adds fonts to the test database without running the indexer."""
+"""Adds fonts to the test database."""
+
+from functools import cache
 
 import numpy as np
 
 from tests.starter_fonts import get_woff_path
+from typeloupe.catalog.changes import publish_changes
 from typeloupe.catalog.entries import FaceFile, Origin
 from typeloupe.catalog.licenses import License
 from typeloupe.catalog.models import STORED_EMBEDDING_DTYPE, Font
-from typeloupe.catalog.services import publish_changes
+from typeloupe.catalog.sources.manifest import list_manifest_fonts
 from typeloupe.catalog.storage import store_face
 from typeloupe.database import db
 from typeloupe.recognition.types import EMBEDDING_SHAPE
-from typeloupe.settings import get_settings
+from typeloupe.settings import REPOSITORY_DIRECTORY, get_settings
 
 
 def add_font(package="lobster", **columns):
@@ -39,3 +42,16 @@ def add_font(package="lobster", **columns):
     db.session.add(font)
     publish_changes()
     return font
+
+
+@cache
+def list_starter_fonts():
+    return list_manifest_fonts(REPOSITORY_DIRECTORY / "dev/starter-catalog.csv")
+
+
+def import_starter_fonts(*family_names):
+    """Import all styles of these starter families through the real indexer."""
+    from typeloupe.catalog.importer import import_fonts
+
+    entries = list_starter_fonts().entries
+    return import_fonts([entry for entry in entries if entry.family.name in family_names])

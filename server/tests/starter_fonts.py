@@ -14,9 +14,10 @@ _output_directory = TemporaryDirectory(prefix="typeloupe-starter-fonts-")
 
 
 def get_woff_path(package, weight=400, style="normal"):
-    """Return the Latin WOFF file of `@fontsource/{package}`; `style` is "normal" or "italic"."""
+    """Return the Latin web font of `@fontsource/{package}`; `style` is "normal" or "italic"."""
     files_directory = REPOSITORY_DIRECTORY / "node_modules/@fontsource" / package / "files"
-    return files_directory / f"{package}-latin-{weight}-{style}.woff"
+    # Some packages have only WOFF2, which takes longer to unpack than WOFF.
+    return min(files_directory.glob(f"{package}-latin-{weight}-{style}.woff*"))
 
 
 @cache

@@ -21,6 +21,10 @@ class Origin(StrEnum):
     MANIFEST = "manifest"
     GOOGLE = "google"
 
+    @property
+    def reliability(self) -> int:
+        return list(Origin).index(self)
+
 
 @dataclass(frozen=True, slots=True)
 class FaceFile:
@@ -83,11 +87,12 @@ class SkippedFont:
 class FontListing:
     entries: list[FontEntry] = field(default_factory=list)
     skipped_fonts: list[SkippedFont] = field(default_factory=list)
+    errors: list[str] = field(default_factory=list)  # mistakes that the operator must correct
 
     @contextmanager
-    def skip_unusable(self, path: Path) -> Iterator[None]:
-        """Record `path` as skipped if the block raises `UnusableFontError`."""
+    def skip_unusable(self, label: str | Path) -> Iterator[None]:
+        """Record `label` as skipped if the block raises `UnusableFontError`."""
         try:
             yield
         except UnusableFontError as error:
-            self.skipped_fonts.append(SkippedFont(str(path), str(error)))
+            self.skipped_fonts.append(SkippedFont(str(label), str(error)))

@@ -10,12 +10,21 @@ from string import ascii_lowercase, ascii_uppercase
 from fontTools.ttLib import TTCollection, TTFont
 
 from typeloupe.catalog.entries import FaceFile, Style
-from typeloupe.catalog.errors import UnusableFontError, convert_font_errors
-from typeloupe.catalog.names import REGULAR_WEIGHT, WEIGHT_NAMES, is_italic_name, parse_weight
+from typeloupe.catalog.errors import convert_font_errors
+from typeloupe.catalog.names import (
+    REGULAR_WEIGHT,
+    WEIGHT_NAMES,
+    compose_style_name,
+    is_italic_name,
+    move_weight_to_style,
+    parse_weight,
+)
 
 COLLECTION_SIGNATURE = b"ttcf"
 OUTLINE_TABLE_TAGS = ("glyf", "CFF ", "CFF2")
 MAC_STYLE_ITALIC_FLAG = 0b10
+# Older font editors write 500 for a regular style.
+DELIBERATE_WEIGHT_CLASSES = WEIGHT_NAMES.keys() - {500}
 
 
 class NameId(IntEnum):
@@ -48,6 +57,7 @@ class Axis:
 class Face:
     file: FaceFile
     names: dict[NameId, str]  # empty strings for absent records
+    family_name: str
     default_style: Style
     axes: dict[str, Axis]  # by tag; empty for a static font
     named_instances: dict[str, dict[str, float]]  # axis values by style name
@@ -77,17 +87,30 @@ def _has_latin_alphabet(font: TTFont) -> bool:
     )
 
 
+def _select_family_and_style(names: dict[NameId, str], weight_class: int) -> tuple[str, str]:
+    family_name = names[NameId.TYPOGRAPHIC_FAMILY] or names[NameId.FAMILY]
+    style_name = names[NameId.TYPOGRAPHIC_SUBFAMILY] or names[NameId.SUBFAMILY] or "Regular"
+    # With a regular weight class, a name such as "Archivo Black" is the family's own.
+    if names[NameId.TYPOGRAPHIC_FAMILY] or weight_class == REGULAR_WEIGHT:
+        return family_name, style_name
+    family_name, style_name = move_weight_to_style(family_name, style_name)
+    # Web fonts cut from a variable font may all be named "Regular".
+    if style_name in ("Regular", "Italic") and weight_class in DELIBERATE_WEIGHT_CLASSES:
+        style_name = compose_style_name(weight_class, style_name == "Italic")
+    return family_name, style_name
+
+
 def _read_face(font: TTFont, file: FaceFile) -> Face:
     names = {name_id: _read_name(font, name_id) for name_id in NameId}
     axes, instances = (font["fvar"].axes, font["fvar"].instances) if "fvar" in font else ([], [])
+    weight_class = font["OS/2"].usWeightClass if "OS/2" in font else REGULAR_WEIGHT
+    is_flagged_italic = bool(font["head"].macStyle & MAC_STYLE_ITALIC_FLAG)
+    family_name, style_name = _select_family_and_style(names, weight_class)
     return Face(
         file=file,
         names=names,
-        default_style=create_named_style(
-            names[NameId.TYPOGRAPHIC_SUBFAMILY] or names[NameId.SUBFAMILY] or "Regular",
-            font["OS/2"].usWeightClass if "OS/2" in font else REGULAR_WEIGHT,
-            bool(font["head"].macStyle & MAC_STYLE_ITALIC_FLAG),
-        ),
+        family_name=family_name,
+        default_style=create_named_style(style_name, weight_class, is_flagged_italic),
         axes={axis.axisTag: Axis(axis.minValue, axis.defaultValue, axis.maxValue) for axis in axes},
         named_instances={
             name: instance.coordinates

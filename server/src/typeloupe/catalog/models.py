@@ -11,6 +11,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from typeloupe.catalog.entries import Origin
 from typeloupe.catalog.licenses import License
 from typeloupe.database import Base
+from typeloupe.recognition.types import FontDescriptor
 
 # Half precision halves the time to load the index, and changes a cosine by less than 0.001.
 STORED_EMBEDDING_DTYPE = np.dtype("<f2")
@@ -61,6 +62,11 @@ class Font(Base):
         if self.origin is Origin.GOOGLE and "stencil" in self.letterform_tags:
             tags.add("stencil")
         return sorted(tags)
+
+    def set_descriptor(self, descriptor: FontDescriptor, model_version: str) -> None:
+        self.model_version = model_version
+        self.letterform_tags = list(descriptor.style_tags)
+        self.embeddings = descriptor.embeddings.astype(STORED_EMBEDDING_DTYPE).tobytes()
 
 
 class CatalogRevision(Base):

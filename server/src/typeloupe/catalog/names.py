@@ -70,9 +70,21 @@ def is_italic_name(style_name: str) -> bool:
     return re.search("italic|oblique|slanted", style_name, re.IGNORECASE) is not None
 
 
+def _split_words(name: str) -> list[str]:
+    """Split `name` at spaces, but keep a compound such as "Semi Bold" as one word."""
+    return re.split(r"(?i)(?<!semi)(?<!demi)(?<!extra)(?<!ultra) ", name)
+
+
 def extract_qualifier(style_name: str) -> str:
     """Return the words that name neither weight nor slope: "Narrow" for "Narrow Semi Bold"."""
-    joined_name = re.sub(r"(?i)\b(semi|demi|extra|ultra)[ -]", r"\1", style_name)
-    return " ".join(
-        word for word in joined_name.split() if not (parse_weight(word) or is_italic_name(word))
-    )
+    words = _split_words(style_name)
+    return " ".join(word for word in words if not (parse_weight(word) or is_italic_name(word)))
+
+
+def move_weight_to_style(family_name: str, style_name: str) -> tuple[str, str]:
+    """Turn the four-style naming ("Lato Light", "Italic") into ("Lato", "Light Italic")."""
+    *family_words, last_word = _split_words(family_name)
+    if not family_words or normalize_name(last_word) not in _WEIGHTS_BY_KEYWORD:
+        return family_name, style_name
+    style_words = [word for word in _split_words(style_name) if word not in ("Regular", last_word)]
+    return " ".join(family_words), " ".join([last_word, *style_words])

@@ -1,13 +1,11 @@
 """Queries on the catalog."""
 
 from collections.abc import Collection
-from uuid import uuid4
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 
-from typeloupe.catalog.licenses import LICENSES_BY_CATEGORY, Category
-from typeloupe.catalog.models import CatalogRevision, Font
+from typeloupe.catalog.licenses import LICENSES_BY_CATEGORY, Category, License
+from typeloupe.catalog.models import Font
 from typeloupe.catalog.storage import get_stored_source
 from typeloupe.database import db
 from typeloupe.rendering.fonts import FontSource
@@ -27,25 +25,23 @@ def get_font_source(font: Font) -> FontSource:
     return get_stored_source(get_settings().font_directory, font.content_hash, font.axis_values)
 
 
+def count_fonts_by_license() -> dict[License, int]:
+    rows = db.session.execute(select(Font.license, func.count()).group_by(Font.license))
+    return dict.fromkeys(License, 0) | dict(rows.all())
+
+
 def count_fonts_by_category() -> dict[Category, int]:
-    rows = db.session.execute(select(Font.license, func.count()).group_by(Font.license)).all()
+    font_counts = count_fonts_by_license()
     return {
-        category: sum(font_count for license, font_count in rows if license in licenses)
+        category: sum(font_counts[license] for license in licenses)
         for category, licenses in LICENSES_BY_CATEGORY.items()
     }
+
+
+def count_families() -> int:
+    return db.session.scalars(select(func.count(Font.family_name.distinct()))).one()
 
 
 def count_stale_fonts(model_version: str) -> int:
     query = select(func.count()).where(Font.model_version != model_version)
     return db.session.scalars(query).one()
-
-
-def publish_changes() -> None:
-    """Commit, and make every process reload its search index before its next match."""
-    token = uuid4()
-    db.session.execute(
-        insert(CatalogRevision)
-        .values(id=1, token=token)
-        .on_conflict_do_update(index_elements=["id"], set_={"token": token})
-    )
-    db.session.commit()

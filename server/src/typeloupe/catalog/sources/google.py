@@ -28,6 +28,7 @@ from typeloupe.catalog.sources.google_tags import (
 )
 from typeloupe.catalog.styles import list_styles
 
+GOOGLE_FONTS_URL = "https://github.com/google/fonts.git"
 LICENSE_DIRECTORY_NAMES = ("ofl", "apache", "ufl")
 
 
