@@ -7,6 +7,7 @@ import numpy as np
 from tests.starter_fonts import get_woff_path
 from typeloupe.catalog.changes import publish_changes
 from typeloupe.catalog.entries import FaceFile, Origin
+from typeloupe.catalog.importer import import_fonts
 from typeloupe.catalog.licenses import License
 from typeloupe.catalog.models import STORED_EMBEDDING_DTYPE, Font
 from typeloupe.catalog.sources.manifest import list_manifest_fonts
@@ -51,7 +52,5 @@ def list_starter_fonts():
 
 def import_starter_fonts(*family_names):
     """Import all styles of these starter families through the real indexer."""
-    from typeloupe.catalog.importer import import_fonts
-
     entries = list_starter_fonts().entries
     return import_fonts([entry for entry in entries if entry.family.name in family_names])

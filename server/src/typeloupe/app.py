@@ -12,6 +12,7 @@ from typeloupe.api.rate_limits import init_rate_limits
 from typeloupe.api.schemas import ErrorResponse
 from typeloupe.api.security import init_security
 from typeloupe.catalog import views as catalog_views
+from typeloupe.catalog.cli import catalog_cli
 from typeloupe.database import init_database
 from typeloupe.database_admin import database_cli
 from typeloupe.logs import configure_logging
@@ -51,5 +52,6 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
 
     for views in (upload_views, match_views, catalog_views, health):
         app.register_api(views.blueprint)
+    app.cli.add_command(catalog_cli)
     app.cli.add_command(database_cli)
     return app
