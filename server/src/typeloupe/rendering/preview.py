@@ -1,6 +1,7 @@
 """Renders the samples that the app shows."""
 
 import io
+import math
 
 import numpy as np
 import uharfbuzz as hb
@@ -8,7 +9,7 @@ from numpy.typing import NDArray
 from PIL import Image
 
 from typeloupe.rendering.fonts import FontSource, load_font
-from typeloupe.rendering.rasterizer import Viewport, enclose_bounds, rasterize_line
+from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
 from typeloupe.rendering.shaping import shape_text
 
 # Shares of the image's height.
@@ -30,7 +31,7 @@ def render_preview(source: FontSource, text: str, height_px: int) -> NDArray[np.
     if not line.glyph_ids:
         return np.zeros((height_px, 1), dtype=np.uint8)
 
-    left, top, right, bottom = bounds = line.get_bounds()
+    left, top, right, bottom = line.get_bounds()
     pixels_per_em = min(
         LETTER_HEIGHT * height_px / _measure_letter_height(font),
         (height_px - 2 * PADDING_PX - 1) / (bottom - top),
@@ -41,9 +42,10 @@ def render_preview(source: FontSource, text: str, height_px: int) -> NDArray[np.
         PADDING_PX - top * pixels_per_em,
         height_px - PADDING_PX - bottom * pixels_per_em,
     )
-    enclosing = enclose_bounds(bounds, pixels_per_em, PADDING_PX)
-    viewport = Viewport(enclosing.left, -round(baseline_y), enclosing.width, height_px)
-    return rasterize_line(line, pixels_per_em, viewport)
+    origin_px = (PADDING_PX - left * pixels_per_em, round(baseline_y))
+    transforms = create_transforms(line.origins * pixels_per_em + origin_px, pixels_per_em)
+    width_px = math.ceil((right - left) * pixels_per_em) + 2 * PADDING_PX
+    return rasterize_line(line, transforms, (height_px, width_px))
 
 
 def encode_coverage_png(coverage: NDArray[np.uint8]) -> bytes:

@@ -1,8 +1,5 @@
 """Draws glyph outlines as anti-aliased coverage."""
 
-import math
-from dataclasses import dataclass
-
 import cv2
 import numpy as np
 import uharfbuzz as hb
@@ -14,66 +11,42 @@ from typeloupe.rendering.shaping import MISSING_GLYPH_BOX, MISSING_GLYPH_ID, Sha
 MISSING_GLYPH_STROKE_EM = 0.04
 
 
-@dataclass(frozen=True, slots=True)
-class Viewport:
-    """The pixel rectangle to draw, relative to the origin, with y pointing down."""
-
-    left: int
-    top: int
-    width: int
-    height: int
+def create_transforms(origins_px: NDArray[np.float64], pixels_per_em: float) -> NDArray[np.float64]:
+    """Return (glyph_count, 2, 3) transforms that set upright glyphs at `origins_px`."""
+    transforms = np.zeros((len(origins_px), 2, 3))
+    transforms[:, 0, 0] = transforms[:, 1, 1] = pixels_per_em
+    transforms[:, :, 2] = origins_px
+    return transforms
 
 
-def enclose_bounds(
-    bounds: tuple[float, float, float, float], pixels_per_em: float, padding_px: int
-) -> Viewport:
-    """Return the viewport around `bounds`: left, top, right and bottom in em."""
-    left = math.floor(bounds[0] * pixels_per_em) - padding_px
-    top = math.floor(bounds[1] * pixels_per_em) - padding_px
-    right = math.ceil(bounds[2] * pixels_per_em) + padding_px
-    bottom = math.ceil(bounds[3] * pixels_per_em) + padding_px
-    return Viewport(left, top, right - left, bottom - top)
-
-
-def rasterize_glyphs(
-    font: hb.Font,
-    glyph_ids: list[int],
-    origins_px: list[list[float]],
-    pixels_per_em: float,
-    viewport: Viewport,
+def rasterize_line(
+    line: ShapedLine, transforms: NDArray[np.float64], shape: tuple[int, ...]
 ) -> NDArray[np.uint8]:
-    """Return coverage in 0-255, shaped (viewport.height, viewport.width)."""
-    scale = pixels_per_em / UNITS_PER_EM
+    """Return coverage in 0-255 with the given (height, width) shape.
+
+    `transforms` is (glyph_count, 2, 3): each glyph's affine map from em to pixels.
+    """
+    height, width = shape
     rasterizer = hb.RasterDraw()
-    rasterizer.extents = hb.RasterExtents(
-        viewport.left, viewport.top, viewport.width, viewport.height, viewport.width
-    )
-    missing_origins = []
-    for glyph_id, (x, y) in zip(glyph_ids, origins_px, strict=True):
-        if glyph_id == MISSING_GLYPH_ID:
-            missing_origins.append((x - viewport.left, y - viewport.top))
-        else:
-            # HarfBuzz stores rows bottom to top, so the mirrored y scale gives top to bottom.
-            rasterizer.transform = (scale, 0, 0, -scale, x, y)
-            rasterizer.draw_glyph(font, glyph_id)
+    rasterizer.extents = hb.RasterExtents(0, 0, width, height, width)
+    # HarfBuzz takes a matrix by columns, in font units with y pointing up.
+    unit_scale = np.array([1 / UNITS_PER_EM, -1 / UNITS_PER_EM, 1])
+    matrices = (transforms * unit_scale).transpose(0, 2, 1).reshape(-1, 6).tolist()
+    for glyph_id, matrix in zip(line.glyph_ids, matrices, strict=True):
+        if glyph_id != MISSING_GLYPH_ID:
+            rasterizer.transform = tuple(matrix)
+            rasterizer.draw_glyph(line.font, glyph_id)
     pixels = np.frombuffer(bytearray(rasterizer.render().buffer), dtype=np.uint8)
-    coverage = pixels.reshape(viewport.height, viewport.width)
-    for x, y in missing_origins:
-        _draw_missing_glyph(coverage, x, y, pixels_per_em)
+    coverage = pixels.reshape(height, width)
+    for index, glyph_id in enumerate(line.glyph_ids):
+        if glyph_id == MISSING_GLYPH_ID:
+            _draw_missing_glyph(coverage, transforms[index])
     return coverage
 
 
-def rasterize_line(line: ShapedLine, pixels_per_em: float, viewport: Viewport) -> NDArray[np.uint8]:
-    """Return coverage in 0-255, shaped (viewport.height, viewport.width)."""
-    origins_px = (line.origins * pixels_per_em).tolist()
-    return rasterize_glyphs(line.font, line.glyph_ids, origins_px, pixels_per_em, viewport)
-
-
-def _draw_missing_glyph(
-    coverage: NDArray[np.uint8], x: float, y: float, pixels_per_em: float
-) -> None:
-    left, top, right, bottom = (edge * pixels_per_em for edge in MISSING_GLYPH_BOX)
-    thickness = max(1, round(MISSING_GLYPH_STROKE_EM * pixels_per_em))
-    top_left = (round(x + left), round(y + top))
-    bottom_right = (round(x + right), round(y + bottom))
-    cv2.rectangle(coverage, top_left, bottom_right, (255,), thickness)
+def _draw_missing_glyph(coverage: NDArray[np.uint8], transform: NDArray[np.float64]) -> None:
+    left, top, right, bottom = MISSING_GLYPH_BOX
+    corners = np.array([[left, top, 1], [right, top, 1], [right, bottom, 1], [left, bottom, 1]])
+    points = np.rint(corners @ transform.T).astype(np.int32)
+    thickness = max(1, round(MISSING_GLYPH_STROKE_EM * transform[1, 1]))
+    cv2.polylines(coverage, [points], isClosed=True, color=(255,), thickness=thickness)

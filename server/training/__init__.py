@@ -1,0 +1,1 @@
+"""Builds the training data, then trains, exports and calibrates the recognition models."""

@@ -1,0 +1,1 @@
+"""Collects the corpus from font files, word lists and photographs."""

@@ -1,0 +1,1 @@
+"""Generates labeled pictures of text. Needs no torch, so tests and benchmarks use it too."""

@@ -1,0 +1,57 @@
+"""Generates whole crops, as the app uploads them, for calibration and tuning."""
+
+import math
+
+import numpy as np
+from numpy.typing import NDArray
+
+from training.corpus import Corpus, CorpusFont
+from training.synthesis.lettering import cut_stencil_bridges
+from training.synthesis.randomness import Randomness
+from training.synthesis.scenes import paint_scene
+from training.synthesis.text import generate_latin_text, remove_missing_characters
+from training.synthesis.typesetting import (
+    Distortion,
+    PlacedLine,
+    place_text,
+    sample_distortion,
+    sample_typography,
+    vary_weight,
+)
+from typeloupe.rendering.fonts import load_font
+from typeloupe.rendering.rasterizer import rasterize_line
+
+TEXT_HEIGHT_RANGE_PX = (18, 110)
+MAX_TEXT_WIDTH_PX = 1400
+
+
+def crop_line(placed: PlacedLine, pixels_per_em: float, margin_px: float) -> tuple[PlacedLine, NDArray[np.uint8]]:
+    """Return the line in the pixels of a crop around it, and its coverage."""
+    left, top, right, bottom = (edge * pixels_per_em for edge in placed.get_bounds())
+    moved = placed.move_line(pixels_per_em, margin_px - left, margin_px - top)
+    shape = (math.ceil(bottom - top + 2 * margin_px), math.ceil(right - left + 2 * margin_px))
+    return moved, rasterize_line(moved.line, moved.transforms, shape)
+
+
+def generate_crop(
+    randomness: Randomness, corpus: Corpus, corpus_font: CorpusFont
+) -> tuple[NDArray[np.uint8], str] | None:
+    """Return an RGB crop and its text, or None if the font cannot draw the chosen text."""
+    font = load_font(vary_weight(randomness, corpus_font.source))
+    text = generate_latin_text(randomness, corpus, randomness.choice([1, 2, 2, 2, 3, 4]))
+    text = remove_missing_characters(text, font)
+    is_photograph = randomness.flip_coin(0.6)
+    distortion = sample_distortion(randomness, 0.025) if is_photograph else Distortion()
+    placed = place_text(font, text, sample_typography(randomness), distortion)
+    if placed is None:
+        return None
+
+    _, top, _, bottom = placed.line.get_bounds()
+    left, _, right, _ = placed.get_bounds()
+    text_height_px = randomness.sample_log_uniform(*TEXT_HEIGHT_RANGE_PX)
+    pixels_per_em = min(text_height_px / (bottom - top), MAX_TEXT_WIDTH_PX / (right - left))
+    margin_px = text_height_px * randomness.uniform(0.03, 0.45)
+    placed, coverage = crop_line(placed, pixels_per_em, margin_px)
+    if randomness.flip_coin(0.02):
+        cut_stencil_bridges(randomness, coverage, placed)
+    return paint_scene(randomness, corpus, placed, coverage, is_photograph), text
