@@ -25,15 +25,15 @@ DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg2)?://")]
 RepositoryPath = Annotated[Path, AfterValidator(lambda path: REPOSITORY_DIRECTORY / path)]
 
 
-class _EnvironmentSettings(BaseSettings):
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_file=ENV_FILE, extra="ignore", frozen=True)
 
 
-class _ConfigurationSelector(_EnvironmentSettings):
+class _ConfigurationSelector(EnvironmentSettings):
     typeloupe_env: Literal["production", "development"] = "production"
 
 
-class Settings(_EnvironmentSettings):
+class Settings(EnvironmentSettings):
     """The production configuration. `.env.example` describes each field."""
 
     is_development: ClassVar[bool] = False

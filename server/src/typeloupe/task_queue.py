@@ -19,7 +19,11 @@ from typeloupe.settings import Settings, get_settings
 logger = logging.getLogger(__name__)
 
 QUEUE_NAME = "typeloupe"
-REDIS_TIMEOUT_SECONDS = 1
+REDIS_TIMEOUT_SECONDS = 2
+REDIS_SOCKET_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
 
 
 def init_celery(app: Flask, settings: Settings) -> Celery:
@@ -37,12 +41,12 @@ def init_celery(app: Flask, settings: Settings) -> Celery:
 
 def _build_celery_config(settings: Settings) -> dict[str, object]:
     if not settings.celery_broker_url:
-        return {"broker_url": "memory://", "task_always_eager": True}
+        return {"broker_url": "memory://localhost", "task_always_eager": True}
     return {
         "broker_url": settings.celery_broker_url,
         # Workers reconnect for as long as it takes, whereas a request fails at once.
         "broker_connection_max_retries": None,
-        "broker_transport_options": {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+        "broker_transport_options": dict(REDIS_SOCKET_OPTIONS),
         "task_publish_retry": False,
         "result_backend": settings.celery_broker_url,
         "result_backend_transport_options": {"retry_policy": {"max_retries": 0}},

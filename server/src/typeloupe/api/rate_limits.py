@@ -8,7 +8,7 @@ from flask_limiter.util import get_remote_address
 
 from typeloupe.api.error_handlers import create_error_response
 from typeloupe.settings import Settings
-from typeloupe.task_queue import REDIS_TIMEOUT_SECONDS
+from typeloupe.task_queue import REDIS_SOCKET_OPTIONS
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
@@ -25,10 +25,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
             lambda: limits_by_endpoint.get(request.endpoint, settings.default_rate_limit)
         ],
         storage_uri=settings.celery_broker_url or "memory://",
-        storage_options={
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        },
+        storage_options=dict(REDIS_SOCKET_OPTIONS),
         # While Redis is down, each process counts for itself.
         in_memory_fallback_enabled=True,
         on_breach=_create_refusal,

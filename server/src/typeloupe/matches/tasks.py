@@ -11,7 +11,7 @@ from numpy.typing import NDArray
 from typeloupe.catalog.errors import StaleIndexError
 from typeloupe.catalog.search_index import SearchIndex, get_search_index
 from typeloupe.catalog.services import find_font, get_font_source
-from typeloupe.database import db
+from typeloupe.database import DATABASE_OUTAGE_ERRORS, db
 from typeloupe.errors import FontNotFoundError, TextNotFittedError
 from typeloupe.matches.jobs import process_job
 from typeloupe.matches.payloads import MatchParameters, OverlayParameters, RankedFont, Ranking
@@ -39,8 +39,8 @@ def preload_recognition() -> None:
     get_recognizer()
     try:
         get_current_index()
-    except StaleIndexError as error:
-        logger.warning("%s", error)
+    except (StaleIndexError, *DATABASE_OUTAGE_ERRORS) as error:
+        logger.warning("The search index is left for the first match to load: %s", error)
 
 
 @cache

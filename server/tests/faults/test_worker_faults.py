@@ -1,0 +1,43 @@
+from concurrent.futures import ThreadPoolExecutor
+
+from tests.deployed_service import fetch_column, suspend_match
+from tests.faults.expectations import assert_recovery, assert_unavailable
+from typeloupe.settings import Settings
+
+MAX_QUEUED_TASKS = Settings.model_fields["max_queued_tasks"].default
+
+
+def count_queued_tasks(client):
+    return client.get("/health").json()["queuedTaskCount"]
+
+
+def test_process_killed_during_a_match_is_replaced(deployment, database_url, client, upload_key):
+    with suspend_match(database_url, client, upload_key) as future_response:
+        deployment.worker.list_processes()[-1].kill()
+
+    assert_unavailable(future_response.result())
+    assert_recovery(client, upload_key)
+
+
+def test_worker_killed_during_a_match_gives_503(deployment, database_url, client, upload_key):
+    with suspend_match(database_url, client, upload_key) as future_response:
+        deployment.worker.kill()
+    deployment.worker.start()
+
+    assert_unavailable(future_response.result())
+    assert_recovery(client, upload_key)
+
+
+def test_abandoned_matches_expire_instead_of_piling_up(
+    deployment, database_url, client, upload_key
+):
+    with deployment.worker.cause_outage(), ThreadPoolExecutor(MAX_QUEUED_TASKS) as executor:
+        responses = list(executor.map(client.match_fonts, [upload_key] * MAX_QUEUED_TASKS))
+        excess_response = client.match_fonts(upload_key)
+        queued_task_count = count_queued_tasks(client)
+
+    assert {response.json()["code"] for response in responses} == {"unavailable"}
+    assert excess_response.json()["code"] == "overloaded"
+    assert queued_task_count == MAX_QUEUED_TASKS
+    assert upload_key not in fetch_column(database_url, "SELECT upload_key FROM jobs")
+    assert_recovery(client, upload_key)
