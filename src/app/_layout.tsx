@@ -1,5 +1,4 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
 import { AppProviders } from '../components/root/AppProviders';
 import { StoredDataLoader } from '../components/root/StoredDataLoader';
 import { ToastHost } from '../components/root/ToastHost';
@@ -17,11 +16,10 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 }
 
 export default function RootLayout() {
-  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <AppProviders>
       <StoredDataLoader>
-        <Stack screenOptions={{ headerShown: false, animation }} />
+        <Stack screenOptions={{ headerShown: false }} />
       </StoredDataLoader>
       <ToastHost />
     </AppProviders>

@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { interpolate } from 'react-native-reanimated';
 import { useOverlayUri } from '../../services/identifications/hooks';
 import type { MatchedIdentification } from '../../services/identifications/identification';
 import { formatScore, type FontMatch } from '../../services/search/fontMatch';
@@ -14,11 +13,12 @@ import { spacing } from '../ui/theme';
 import { BlendSlider } from './BlendSlider';
 import { OverlayStatus } from './OverlayStatus';
 
-// The slider runs from the photo alone, through the letters over the photo, to the letters alone.
-const BLEND_STOPS = [0, 0.5, 1];
-const PHOTO_OPACITIES = [1, 1, 0];
-const OVERLAY_OPACITIES = [0, 0.85, 1];
-const INITIAL_BLEND = 0.5;
+const INITIAL_BLEND = 0.45;
+
+/** The slider's first half fades the letters in, and its second half fades the photo out. */
+function getOpacities(blend: number) {
+  return { overlay: Math.min(2 * blend, 1), photo: Math.min(2 - 2 * blend, 1) };
+}
 
 interface Props {
   identification: MatchedIdentification;
@@ -31,6 +31,7 @@ export function ComparisonCard({ identification, font, rank }: Props) {
   const { t } = useTranslation('fontDetail', { keyPrefix: 'compare' });
   const overlay = useOverlayUri(identification, font.fontId, rank);
   const [blend, setBlend] = useState(INITIAL_BLEND);
+  const opacities = getOpacities(blend);
   const aspectRatio = Math.min(Math.max(crop.widthPx / crop.heightPx, 2), 4);
 
   return (
@@ -45,7 +46,7 @@ export function ComparisonCard({ identification, font, rank }: Props) {
       </Row>
       <CropImage
         crop={crop}
-        imageOpacity={overlay.data ? interpolate(blend, BLEND_STOPS, PHOTO_OPACITIES) : 1}
+        imageOpacity={overlay.data ? opacities.photo : 1}
         style={[styles.crop, { aspectRatio }]}
       >
         {overlay.data && (
@@ -56,10 +57,7 @@ export function ComparisonCard({ identification, font, rank }: Props) {
             tintColor={crop.overlayColor}
             contentFit="contain"
             cachePolicy="memory"
-            style={[
-              StyleSheet.absoluteFill,
-              { opacity: interpolate(blend, BLEND_STOPS, OVERLAY_OPACITIES) },
-            ]}
+            style={[StyleSheet.absoluteFill, { opacity: opacities.overlay }]}
           />
         )}
       </CropImage>
