@@ -30,7 +30,12 @@ function SampleTile({ sampleName }: { sampleName: SampleName }) {
       disabled={useIsImporting(sampleName)}
       onPress={() => void launchEditor(editor.openSample(sampleName))}
     >
-      <Image source={SAMPLE_ASSETS[sampleName]} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={SAMPLE_ASSETS[sampleName]} alt="" style={styles.picture} />
     </Tile>
   );
 }
+
+const styles = StyleSheet.create({
+  // Enlarged so that the headline fills the tile.
+  picture: { flex: 1, transform: [{ scale: 1.25 }] },
+});

@@ -1,33 +1,32 @@
-import {
-  AlphaType,
-  ColorType,
-  FilterMode,
-  MipmapMode,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { AlphaType, ColorType, type SkImage } from '@shopify/react-native-skia';
 import { renderImage } from './skiaImages';
 
-const THUMBNAIL_SIZE = { width: 64, height: 64 };
+/** Dense enough to hit the strokes of a small line of text. */
+const GRID_SIZE = { width: 256, height: 256 };
+const CHANNEL_COUNT = 4;
 const OPAQUE_ALPHA = 255;
 
 /** Returns premultiplied RGBA bytes, so that each pixel's color is weighted by its opacity. */
-function readThumbnailPixels(image: SkImage): Uint8Array {
-  const thumbnail = renderImage(THUMBNAIL_SIZE, (canvas) => {
-    canvas.scale(THUMBNAIL_SIZE.width / image.width(), THUMBNAIL_SIZE.height / image.height());
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+function readGridPixels(image: SkImage): Uint8Array {
+  const grid = renderImage(GRID_SIZE, (canvas) => {
+    canvas.scale(GRID_SIZE.width / image.width(), GRID_SIZE.height / image.height());
+    canvas.drawImage(image, 0, 0);
   });
   const layout = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  return thumbnail.readPixels(0, 0, { ...THUMBNAIL_SIZE, ...layout }) as Uint8Array;
+  return grid.readPixels(0, 0, { ...GRID_SIZE, ...layout }) as Uint8Array;
 }
 
 function getChannelMean(pixels: Uint8Array, channelIndex: number): number {
-  const channel = pixels.filter((_, index) => index % 4 === channelIndex);
-  return channel.reduce((sum, value) => sum + value, 0) / channel.length;
+  let sum = 0;
+  for (let index = channelIndex; index < pixels.length; index += CHANNEL_COUNT) {
+    sum += pixels[index] ?? 0;
+  }
+  return sum / (pixels.length / CHANNEL_COUNT);
 }
 
 /** Returns the color on which a transparent image's content stands out; null when it is opaque. */
 export function chooseBackdropColor(image: SkImage): 'black' | 'white' | null {
-  const pixels = readThumbnailPixels(image);
+  const pixels = readGridPixels(image);
   const meanAlpha = getChannelMean(pixels, 3);
   if (meanAlpha === OPAQUE_ALPHA) return null;
   const meanLuma =

@@ -28,17 +28,19 @@ export function AdjustCanvas({ photo, controls, isPreviewOn, isRotating }: Props
 
   const projection = useDerivedValue(() => {
     if (isPreviewOn) {
-      const { sourceToCorrected, correctedSize } = computeCorrection(size, adjustment.get());
-      return { matrix: sourceToCorrected, bounds: createRectangle(correctedSize) };
+      const correction = computeCorrection(size, adjustment.get());
+      const content = createRectangle(correction.correctedSize);
+      return { matrix: correction.sourceToCorrected, content, region: correction.subjectRegion };
     }
     const { rotationDeg, corners } = adjustment.get();
-    return {
-      matrix: createPhotoRotation(size, rotationDeg),
-      bounds: getBoundingBox([...getRotatedOutline(size, rotationDeg), ...corners]),
-    };
+    const content = getBoundingBox([...getRotatedOutline(size, rotationDeg), ...corners]);
+    return { matrix: createPhotoRotation(size, rotationDeg), content, region: content };
   });
   const photoMatrix = useDerivedValue(() => projection.get().matrix);
-  const viewportControls = useViewport(useDerivedValue(() => projection.get().bounds));
+  const viewportControls = useViewport(
+    useDerivedValue(() => projection.get().content),
+    useDerivedValue(() => projection.get().region),
+  );
   const quad = useDerivedValue(() =>
     isPerspectiveOn && !isPreviewOn ? adjustment.get().corners : null,
   );
@@ -59,7 +61,7 @@ export function AdjustCanvas({ photo, controls, isPreviewOn, isRotating }: Props
       photo={photo}
       photoMatrix={photoMatrix}
       viewportControls={viewportControls}
-      shape={{ quad, moveCorner }}
+      shape={{ name: 'corners', quad, moveCorner }}
       overlay={<LevelGrid viewSize={viewSize} isVisible={isGridVisible} />}
       message={<CanvasHint text={isPreviewOn ? t('adjust.previewHint') : editingHint} />}
     />

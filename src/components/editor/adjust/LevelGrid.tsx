@@ -30,6 +30,7 @@ export function LevelGrid({ viewSize, isVisible }: Props) {
       mode="lines"
       style="stroke"
       strokeWidth={0.5}
+      blendMode="srcATop"
       color={darkTheme.colors.onSurfaceVariant}
     />
   );

@@ -10,7 +10,7 @@ import type { Photo } from '../../../services/images/photo';
 import { Notice } from '../../ui/Notice';
 import { Spinner } from '../../ui/Spinner';
 import { darkTheme, spacing } from '../../ui/theme';
-import { CornerHandle } from './CornerHandle';
+import { CornerHandles } from './CornerHandles';
 import { Magnifier } from './Magnifier';
 import { PhotoLayer } from './PhotoLayer';
 import { ShapeOutline } from './ShapeOutline';
@@ -21,7 +21,6 @@ import { useDisplayImage } from './useDisplayImage';
 import type { ViewportControls } from './useViewport';
 import { useViewRect } from './useViewRect';
 
-const CORNER_INDICES = [0, 1, 2, 3] as const;
 const ZOOM_STEP_FACTOR = 2;
 
 interface Props {
@@ -86,9 +85,7 @@ export function PhotoCanvas(props: Props) {
               </Canvas>
             )}
           </View>
-          {CORNER_INDICES.map((index) => (
-            <CornerHandle key={index} shape={shape} cornerIndex={index} viewport={viewport} />
-          ))}
+          <CornerHandles shape={shape} viewport={viewport} />
         </View>
       </GestureDetector>
       {isPending && <Spinner label={t('loadingPhoto')} />}

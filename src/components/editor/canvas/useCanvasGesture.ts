@@ -11,6 +11,8 @@ const DRAG_THRESHOLD_PT = 4;
 
 /** A quad that the user edits on the canvas. The functions are worklets that take image pixels. */
 export interface EditableShape {
+  /** Distinguishes the gestures' test ids, since both editor screens can be mounted at once. */
+  name: 'corners' | 'selection';
   quad: DerivedValue<Quad | null>;
   moveCorner: (cornerIndex: CornerIndex, target: Point) => void;
   /** Handles a one-finger drag that starts away from the corners. Without it such a drag pans. */
@@ -27,7 +29,7 @@ type Drag =
 /** One finger edits `shape`; two fingers zoom and pan. Every callback runs on the UI thread. */
 export function useCanvasGesture(viewportControls: ViewportControls, shape: EditableShape) {
   const { viewport, zoomView, panView } = viewportControls;
-  const { quad, moveCorner, dragShape, commitChange, revertChange } = shape;
+  const { name, quad, moveCorner, dragShape, commitChange, revertChange } = shape;
   const drag = useSharedValue<Drag>({ target: 'view' });
 
   // One hit test serves all four handles, whose touch areas overlap on a thin selection.
@@ -42,17 +44,20 @@ export function useCanvasGesture(viewportControls: ViewportControls, shape: Edit
     return dragShape ? { target: 'shape', start } : { target: 'view' };
   };
 
+  // Two fingers never land at once, so what the first one did alone is undone.
+  const cancelEdit = () => {
+    'worklet';
+    revertChange?.();
+    drag.set({ target: 'view' });
+  };
+
   const pan = Gesture.Pan()
-    .withTestId('canvas-pan')
+    .withTestId(`${name}-pan`)
     .minDistance(DRAG_THRESHOLD_PT)
     .averageTouches(true)
     .onBegin((event) => drag.set(findDrag(mapToImage(viewport.get(), event))))
     .onChange((event) => {
-      // The two fingers of a pinch never land at once, so the first one's edit is undone.
-      if (event.numberOfPointers > 1 && drag.get().target !== 'view') {
-        revertChange?.();
-        drag.set({ target: 'view' });
-      }
+      if (event.numberOfPointers > 1) cancelEdit();
       const current = drag.get();
       const point = mapToImage(viewport.get(), event);
       if (current.target === 'corner') {
@@ -69,7 +74,8 @@ export function useCanvasGesture(viewportControls: ViewportControls, shape: Edit
     });
 
   const pinch = Gesture.Pinch()
-    .withTestId('canvas-pinch')
+    .withTestId(`${name}-pinch`)
+    .onStart(cancelEdit)
     .onChange((event) => zoomView(event.scaleChange, { x: event.focalX, y: event.focalY }));
 
   const draggedCorner = useDerivedValue(() => {

@@ -16,24 +16,25 @@ const MIN_ZOOM_FACTOR = 1.01;
 export type ViewportControls = ReturnType<typeof useViewport>;
 
 /**
- * Zoom and pan over `content`. The state is the image region to show rather than a scale and an
- * offset, so the same region stays in view when the keyboard resizes the canvas.
+ * Zoom and pan over `content`, starting on `initialRegion`. The state is the image region to show
+ * rather than a scale and an offset, so the region stays in view when the canvas is resized.
  */
-export function useViewport(content: DerivedValue<Rectangle>) {
+export function useViewport(
+  content: DerivedValue<Rectangle>,
+  initialRegion: DerivedValue<Rectangle>,
+) {
   const viewSize = useSharedValue<Size>({ width: 0, height: 0 });
   const zoomedRegion = useSharedValue<Rectangle | null>(null);
-  const viewport = useDerivedValue(() =>
-    fitViewport(zoomedRegion.get() ?? content.get(), content.get(), viewSize.get()),
-  );
+
+  // `viewport` updates once a frame, so gestures call this: a pinch and a pan share one frame.
+  const computeViewport = () => {
+    'worklet';
+    return fitViewport(zoomedRegion.get() ?? initialRegion.get(), content.get(), viewSize.get());
+  };
+  const viewport = useDerivedValue(computeViewport);
   const isZoomed = useDerivedValue(
     () => viewport.get().scale > MIN_ZOOM_FACTOR * getFittedScale(content.get(), viewSize.get()),
   );
-
-  // `viewport` updates once a frame, but a pinch and a pan both change it within one frame.
-  const computeViewport = () => {
-    'worklet';
-    return fitViewport(zoomedRegion.get() ?? content.get(), content.get(), viewSize.get());
-  };
 
   const zoomView = (factor: number, focalPoint: Point) => {
     'worklet';

@@ -33,9 +33,15 @@ interface Props {
 /** Shows the corrected image, dimmed outside the selection. */
 export function SelectionCanvas({ session: { photo, adjustment }, isKeyboardVisible }: Props) {
   const { t } = useTranslation('editor');
-  const { sourceToCorrected, correctedSize } = computeCorrection(photo.size, adjustment);
+  const { sourceToCorrected, correctedSize, subjectRegion } = computeCorrection(
+    photo.size,
+    adjustment,
+  );
   const photoMatrix = useDerivedValue(() => sourceToCorrected);
-  const viewportControls = useViewport(useDerivedValue(() => createRectangle(correctedSize)));
+  const viewportControls = useViewport(
+    useDerivedValue(() => createRectangle(correctedSize)),
+    useDerivedValue(() => subjectRegion),
+  );
   const { viewport, viewSize, animateToRegion } = viewportControls;
   const { selection, shape, commitSelection } = useSelectionShape(correctedSize);
   const selectionRect = useViewRect(selection, viewport);
@@ -69,7 +75,7 @@ export function SelectionCanvas({ session: { photo, adjustment }, isKeyboardVisi
       shape={shape}
       overlay={
         <Group clip={selectionRect} invertClip>
-          <Fill color={darkTheme.colors.background} opacity={scrimOpacity} />
+          <Fill color={darkTheme.colors.background} opacity={scrimOpacity} blendMode="srcATop" />
         </Group>
       }
       message={!isKeyboardVisible && <SelectionMessage />}

@@ -20,6 +20,7 @@ export function useSelectionShape(imageSize: Size) {
   };
 
   const shape: EditableShape = {
+    name: 'selection',
     quad: useDerivedValue(() => {
       const rectangle = selection.get();
       return rectangle && getCorners(rectangle);

@@ -16,7 +16,7 @@ export const editor = {
     title: 'Adjust image',
     reset: 'Reset',
     next: 'Next',
-    rotationHint: 'Level the text, or go straight to Next.',
+    rotationHint: 'Level the text if it’s tilted.',
     perspectiveHint: 'Drag the corners onto the sign or page.',
     previewHint: 'This is the corrected image.',
     fineRotation: 'Fine rotation',
@@ -31,7 +31,7 @@ export const editor = {
     height: '{{heightPx}} px tall',
     warning: {
       tooSmall: 'Text too small for reliable matching',
-      tooNarrow: 'Select a longer piece of one line for reliable matching',
+      tooNarrow: 'Too narrow – select more letters of one line',
       outsidePhoto: 'Move the selection onto the photo',
     },
     zoomToSelection: 'Zoom to selection',

@@ -17,7 +17,7 @@ import {
   transformQuad,
   type Matrix,
 } from './matrix';
-import { getDistance, matchesRectangle } from './quad';
+import { getDistance, matchesRectangle, TOLERANCE_PX } from './quad';
 import {
   clipRectangle,
   createRectangle,
@@ -25,7 +25,6 @@ import {
   getBoundingBox,
   getCenter,
   getCorners,
-  getPixelSize,
 } from './rectangle';
 import type { Quad, Rectangle, Size } from './types';
 
@@ -39,6 +38,8 @@ export interface Adjustment {
 export interface Correction {
   sourceToCorrected: Matrix;
   correctedSize: Size;
+  /** The part of the corrected image to show first: what the corners enclose, or else all of it. */
+  subjectRegion: Rectangle;
 }
 
 const DEFAULT_CORNER_INSET_RATIO = 0.15;
@@ -95,22 +96,27 @@ export function computeCorrection(photoSize: Size, adjustment: Adjustment): Corr
   const rectifiedSize = estimateRectifiedSize(adjustment.corners);
   const rectification = createRectification(adjustment.corners, rectifiedSize);
   const photoDiagonalPx = Math.hypot(photoSize.width, photoSize.height);
-  const region = getInvertibleRegion(
-    rectification,
-    createRectangle(rectifiedSize),
-    photoDiagonalPx,
-  );
+  const target = createRectangle(rectifiedSize);
+  const region = getInvertibleRegion(rectification, target, photoDiagonalPx);
   const outline = getRotatedOutline(photoSize, adjustment.rotationDeg);
   const isHorizonInPhoto = outline.some((corner) => getDivisor(rectification, corner) <= 0);
   const bounds = isHorizonInPhoto
     ? region
     : clipRectangle(getBoundingBox(transformQuad(rectification, outline)), region);
+  // Rounding up could cross the horizon.
+  const correctedSize = {
+    width: Math.max(1, Math.floor(bounds.w + TOLERANCE_PX)),
+    height: Math.max(1, Math.floor(bounds.h + TOLERANCE_PX)),
+  };
   return {
     sourceToCorrected: composeMatrices([
       createPhotoRotation(photoSize, adjustment.rotationDeg),
       rectification,
       createTranslation(-bounds.x, -bounds.y),
     ]),
-    correctedSize: getPixelSize(bounds, 1),
+    correctedSize,
+    subjectRegion: hasPerspectiveCorrection(adjustment.corners)
+      ? { ...target, x: -bounds.x, y: -bounds.y }
+      : createRectangle(correctedSize),
   };
 }

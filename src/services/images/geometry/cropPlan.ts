@@ -15,8 +15,10 @@ import {
 import { matchesRectangle, TOLERANCE_PX } from './quad';
 import {
   clipRectangle,
+  containsPoint,
   createRectangle,
   getBoundingBox,
+  getCenter,
   getCorners,
   getDownscaleFactor,
   getPixelSize,
@@ -44,7 +46,7 @@ function roundOutward({ x, y, w, h }: Rectangle): Rectangle {
   ]);
 }
 
-/** Returns null when `selection` lies in the empty margin that a correction adds to the photo. */
+/** Returns null when `selection` is centered in the empty margin that a correction adds. */
 export function planCrop(
   photoSize: Size,
   adjustment: Adjustment,
@@ -53,9 +55,10 @@ export function planCrop(
   const { sourceToCorrected } = computeCorrection(photoSize, adjustment);
   const sourceQuad = transformQuad(invertMatrix(sourceToCorrected), getCorners(selection));
   const enclosingBox = roundOutward(getBoundingBox(sourceQuad));
-  const cropBox = clipRectangle(enclosingBox, createRectangle(photoSize));
-  if (cropBox.w === 0 || cropBox.h === 0) return null;
+  const photoBox = createRectangle(photoSize);
+  if (!containsPoint(photoBox, getCenter(enclosingBox))) return null;
 
+  const cropBox = clipRectangle(enclosingBox, photoBox);
   // Scaling by the unclipped box also bounds how far the corners can lie outside the upload.
   const scaledSize = getPixelSize(cropBox, getDownscaleFactor(enclosingBox, MAX_CROP_SIDE_PX));
   const rotationDeg = roundToRightAngle(adjustment.rotationDeg);

@@ -1,30 +1,46 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { CornerIndex, Point } from '../../../services/images/geometry/types';
 import { mapToView, type Viewport } from '../../../services/images/geometry/viewport';
 import { darkTheme, sizes } from '../../ui/theme';
+import { useMirroredValue } from '../useMirroredValue';
 import { createMoveHandlers, useAccessibilityActions } from './useAccessibilityActions';
 import type { EditableShape } from './useCanvasGesture';
 
+const CORNER_INDICES = [0, 1, 2, 3] as const;
 const KNOB_DIAMETER_PT = 20;
 
 interface Props {
   shape: EditableShape;
-  cornerIndex: CornerIndex;
   viewport: DerivedValue<Viewport>;
 }
 
-/** Draws a corner and serves screen readers. The canvas's gesture does the dragging. */
-export function CornerHandle({ shape, cornerIndex, viewport }: Props) {
+/** Draws the corners and serves screen readers. The canvas's gesture does the dragging. */
+export function CornerHandles({ shape, viewport }: Props) {
+  const { quad } = shape;
+  const hasQuad = useDerivedValue(() => quad.get() !== null);
+  const isVisible = useMirroredValue(hasQuad, false);
+  if (!isVisible) return null;
+
+  return CORNER_INDICES.map((index) => (
+    <CornerHandle key={index} shape={shape} viewport={viewport} cornerIndex={index} />
+  ));
+}
+
+function CornerHandle({ shape, viewport, cornerIndex }: Props & { cornerIndex: CornerIndex }) {
   const { t } = useTranslation('editor');
   const { quad, moveCorner, commitChange } = shape;
 
   const positionStyle = useAnimatedStyle(() => {
     const corner = quad.get()?.[cornerIndex];
     const { x, y } = mapToView(viewport.get(), corner ?? { x: 0, y: 0 });
-    return { display: corner ? 'flex' : 'none', transform: [{ translateX: x }, { translateY: y }] };
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
 
   const moveHandle = (offsetPt: Point) => {
