@@ -8,6 +8,9 @@ wsgi_app = "typeloupe.wsgi:app"
 # MAX_QUEUED_TASKS, some always remain to serve previews and to refuse promptly.
 worker_class = "gthread"
 threads = 48
+# Longer than a load balancer's usual 60 s, so that it never reuses a closing connection.
+keepalive = 75
+limit_request_line = 8190
 graceful_timeout = 20
 control_socket_disable = True
 

@@ -9,10 +9,15 @@ from alembic import command
 from alembic.config import Config
 from flask.cli import AppGroup
 from sqlalchemy import Connection, NullPool, create_engine, text
-from sqlalchemy.exc import DBAPIError, OperationalError, ProgrammingError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from typeloupe.database import CONNECTION_TIMEOUT_SECONDS, parse_database_url
 from typeloupe.settings import SERVER_DIRECTORY, get_settings
+
+TERMINATE_OWN_SESSIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+    "WHERE datname = :name AND usename = current_user"
+)
 
 database_cli = AppGroup("database", help="Manage the database named by DATABASE_URL.")
 
@@ -39,14 +44,11 @@ def create_database_if_absent(database_url: str) -> None:
             )
 
 
-def create_alembic_config(database_url: str) -> Config:
-    return Config(
+def migrate_database(database_url: str) -> None:
+    config = Config(
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
     )
-
-
-def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(config, "head")
 
 
 @contextmanager
@@ -60,12 +62,9 @@ def create_temporary_database(database_url: str) -> Iterator[str]:
         yield url
     finally:
         with _connect_to_maintenance_database(url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
-
-
-def _describe_database_error(error: DBAPIError) -> str:
-    reason = str(error.orig).splitlines()[0]
-    return f"Cannot use the PostgreSQL database named by DATABASE_URL: {reason}"
+            # WITH (FORCE) would fail for an ordinary role whenever autovacuum is connected.
+            connection.execute(TERMINATE_OWN_SESSIONS, {"name": name})
+            connection.exec_driver_sql(f"DROP DATABASE {name}")
 
 
 @contextmanager
@@ -74,7 +73,9 @@ def report_database_errors() -> Iterator[None]:
     try:
         yield
     except (OperationalError, ProgrammingError) as error:
-        raise click.ClickException(_describe_database_error(error)) from error
+        reason = str(error.orig).splitlines()[0]
+        message = f"Cannot use the PostgreSQL database named by DATABASE_URL: {reason}"
+        raise click.ClickException(message) from error
 
 
 @database_cli.command("upgrade")

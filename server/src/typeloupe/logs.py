@@ -32,3 +32,5 @@ def configure_logging() -> None:
     logging.getLogger("typeloupe").setLevel(logging.INFO)
     # The development server's access log would repeat ours.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    # In a Redis outage it demands a restart, although the next request reconnects.
+    logging.getLogger("celery.backends.asynchronous").disabled = True

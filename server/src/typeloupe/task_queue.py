@@ -3,7 +3,6 @@
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import Any
 
 from celery import Celery, Task
 from celery.exceptions import TaskRevokedError, WorkerLostError
@@ -110,7 +109,7 @@ def require_queue_capacity() -> None:
         )
 
 
-def run_task(task: "Task[[int], Any]", job_id: int) -> None:
+def run_task(task: "Task[[int], None]", job_id: int) -> None:
     """Enqueue `task` and wait for it. A task that outlives the wait expires without running."""
     timeout_seconds = get_settings().task_timeout_seconds
     with _translate_celery_errors():
@@ -118,4 +117,3 @@ def run_task(task: "Task[[int], Any]", job_id: int) -> None:
         # Celery's guard against waiting inside a task is process-wide, so another thread's
         # eager task would trip it.
         result.get(timeout=timeout_seconds, disable_sync_subtasks=False)
-        result.forget()

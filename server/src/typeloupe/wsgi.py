@@ -3,7 +3,6 @@
 import logging
 
 from typeloupe.app import create_app
-from typeloupe.database_admin import report_database_errors
 from typeloupe.matches.tasks import preload_recognition
 from typeloupe.retention import delete_expired_data
 
@@ -11,7 +10,7 @@ app = create_app()
 
 if app.extensions["celery"].conf.task_always_eager:
     # Without a broker there is neither a worker nor beat, so this process does their start-up.
-    with app.app_context(), report_database_errors():
+    with app.app_context():
         preload_recognition()
         delete_expired_data.delay()
 

@@ -164,7 +164,11 @@ def test_deletion_during_a_match_leaves_no_rows(client, upload_key, fake_recogni
 
 @pytest.mark.usefixtures("font")
 def test_font_removed_during_a_match_is_left_out(client, upload_key, fake_recognizer):
-    fake_recognizer.on_recognition = lambda: db.session.execute(delete(Font))
+    def remove_fonts():
+        db.session.execute(delete(Font))
+        db.session.commit()
+
+    fake_recognizer.on_recognition = remove_fonts
 
     assert client.match_fonts(upload_key).json()["results"] == []
 

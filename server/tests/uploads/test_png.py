@@ -101,6 +101,18 @@ def test_animation_is_refused():
         decode_png(animated_png)
 
 
+@pytest.mark.parametrize(
+    ("color_type", "chunks_hex"),
+    [
+        pytest.param(PALETTE, {}, id="no palette"),
+        pytest.param(RGB, {"tEXt": b"transparency\0x".hex()}, id="text in place of a color key"),
+    ],
+)
+def test_inconsistent_chunks_are_refused(color_type, chunks_hex):
+    with pytest.raises(InvalidImageError):
+        decode_two_pixels(8, color_type, "000000 000000", **chunks_hex)
+
+
 @given(st.integers(8, 60))
 def test_truncated_file_is_refused(byte_count):
     with pytest.raises(InvalidImageError):

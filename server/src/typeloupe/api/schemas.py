@@ -1,6 +1,7 @@
 """Schemas that several endpoints share."""
 
-from typing import Annotated
+from functools import cache
+from typing import Annotated, Any
 from uuid import UUID
 
 from flask import Response
@@ -22,6 +23,12 @@ class ApiModel(BaseModel):
         use_attribute_docstrings=True,
         validate_by_name=True,
     )
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        # flask-openapi asks for the schema on every request, and building it takes milliseconds.
+        return super().model_json_schema(*args, **kwargs)
 
     def create_response(self, status: int = 200) -> Response:
         return Response(self.model_dump_json(), status, mimetype="application/json")

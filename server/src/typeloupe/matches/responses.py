@@ -1,6 +1,8 @@
 """Joins a ranking with the catalog's font details."""
 
-from flask import url_for
+from urllib.parse import urlencode
+
+from flask import request
 
 from typeloupe.catalog.models import Font
 from typeloupe.catalog.services import find_fonts
@@ -20,15 +22,18 @@ def build_match_response(ranking: Ranking) -> MatchResponse:
     )
     # Clients send this text back for previews and overlays, so it must be within their limit.
     text = ranking.recognized_text[:MAX_TEXT_LENGTH]
+    preview_query = urlencode({"text": text})
     results = [
-        _build_result(ranked_font, fonts_by_id, text)
+        _build_result(ranked_font, fonts_by_id, preview_query)
         for ranked_font in ranking.fonts
         if ranked_font.font_id in fonts_by_id
     ]
     return MatchResponse(recognized_text=text, results=results)
 
 
-def _build_result(ranked_font: RankedFont, fonts_by_id: dict[str, Font], text: str) -> MatchResult:
+def _build_result(
+    ranked_font: RankedFont, fonts_by_id: dict[str, Font], preview_query: str
+) -> MatchResult:
     font = fonts_by_id[ranked_font.font_id]
     return MatchResult(
         font_id=font.id,
@@ -40,7 +45,7 @@ def _build_result(ranked_font: RankedFont, fonts_by_id: dict[str, Font], text: s
         publisher=font.publisher,
         license=font.license,
         source_url=font.source_url,
-        preview_image_url=url_for("catalog.get_preview", fontId=font.id, text=text, _external=True),
+        preview_image_url=f"{request.root_url}fonts/{font.id}/preview?{preview_query}",
         style_tags=font.style_tags,
         equivalent_fonts=[
             _build_equivalent_font(fonts_by_id[font_id])

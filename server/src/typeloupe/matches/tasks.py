@@ -15,6 +15,7 @@ from typeloupe.database import DATABASE_OUTAGE_ERRORS, db
 from typeloupe.errors import FontNotFoundError, TextNotFittedError
 from typeloupe.matches.jobs import process_job
 from typeloupe.matches.payloads import MatchParameters, OverlayParameters, RankedFont, Ranking
+from typeloupe.recognition.indexer import get_model_version
 from typeloupe.recognition.types import NoLatinGlyphsError
 from typeloupe.rendering.preview import encode_coverage_png
 
@@ -45,14 +46,13 @@ def preload_recognition() -> None:
 
 @cache
 def get_recognizer() -> "FontRecognizer":
+    # Imported on first use, because a web process only enqueues tasks and needs no Numba.
     from typeloupe.recognition.recognizer import FontRecognizer
 
     return FontRecognizer()
 
 
 def get_current_index() -> SearchIndex:
-    from typeloupe.recognition.indexer import get_model_version
-
     return get_search_index(get_model_version())
 
 

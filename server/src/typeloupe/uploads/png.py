@@ -23,7 +23,7 @@ def decode_png(data: bytes) -> Image.Image:
         _validate_header(image)
         image.load()
         converted_image = _convert_to_rgb_or_rgba(image, bit_depth=data[BIT_DEPTH_OFFSET])
-    except (OSError, SyntaxError, ValueError) as error:
+    except (AssertionError, OSError, SyntaxError, TypeError, ValueError) as error:
         raise InvalidImageError("image is a truncated or corrupt PNG file") from error
     return _flatten_alpha(converted_image) if converted_image.mode == "RGBA" else converted_image
 

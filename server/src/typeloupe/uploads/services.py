@@ -4,10 +4,9 @@ from datetime import timedelta
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, func
 
 from typeloupe.database import db
-from typeloupe.errors import UploadNotFoundError
 from typeloupe.uploads.models import Upload
 from typeloupe.uploads.png import decode_png
 from typeloupe.uploads.warp import Warp, warp_image
@@ -23,13 +22,6 @@ def create_upload(device_id: UUID, png_data: bytes, warp: Warp | None) -> str:
     db.session.add(upload)
     db.session.commit()
     return upload.key
-
-
-def lock_upload(device_id: UUID, upload_key: str) -> None:
-    """Check that the device owns the upload, and block its deletion until the transaction ends."""
-    query = select(Upload.key).where(Upload.key == upload_key, Upload.device_id == device_id)
-    if db.session.scalar(query.with_for_update(read=True, key_share=True)) is None:
-        raise UploadNotFoundError
 
 
 def delete_upload(device_id: UUID, upload_key: str) -> None:
