@@ -82,7 +82,9 @@ def collate_samples(samples: list[Sample]) -> Batch:
 
 
 class BatchSource:
-    def __init__(self, corpus: Corpus, worker_count: int, chunk_capacity: int, device: torch.device) -> None:
+    def __init__(
+        self, corpus: Corpus, worker_count: int, chunk_capacity: int, device: torch.device
+    ) -> None:
         self.straightened = ReplayBuffer(chunk_capacity * CHUNK_SIZE, device)
         self._cropped = ReplayBuffer(int(chunk_capacity * CHUNK_SIZE * CROPPED_SHARE), device)
         self._chunks: queue.Queue[tuple[Batch, Batch]] = queue.Queue(chunk_capacity // 4)

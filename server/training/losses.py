@@ -31,8 +31,12 @@ def run_networks(networks: nn.ModuleDict, planes: Tensor, straightened_count: in
 
     pixel_weights = 1 + TEXT_PIXEL_WEIGHT * functional.max_pool2d(true_mask, 3, 1, 1)
     return {
-        "mask_loss": functional.binary_cross_entropy_with_logits(mask_logits, true_mask, pixel_weights),
-        "baseline_loss": functional.binary_cross_entropy_with_logits(baseline_logits, true_baseline),
+        "mask_loss": functional.binary_cross_entropy_with_logits(
+            mask_logits, true_mask, pixel_weights
+        ),
+        "baseline_loss": functional.binary_cross_entropy_with_logits(
+            baseline_logits, true_baseline
+        ),
         "characters": characters.float().log_softmax(dim=2),
         "content": content.float(),
         "embedding": embedding,
@@ -57,7 +61,9 @@ def compute_losses(networks: nn.ModuleDict, outputs: Batch, batch: Batch) -> Bat
         "baseline": outputs["baseline_loss"],
         "text": (text_losses * (batch["content"] != Content.OTHER_SCRIPT)).mean() / 4,
         "content": functional.cross_entropy(outputs["content"], batch["content"]),
-        "font": functional.cross_entropy(networks["classifier"](outputs["embedding"]), batch["font_index"]),
+        "font": functional.cross_entropy(
+            networks["classifier"](outputs["embedding"]), batch["font_index"]
+        ),
         "style_tags": functional.binary_cross_entropy_with_logits(
             outputs["style_tags"], batch["style_tags"], has_font
         ),

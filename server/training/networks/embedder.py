@@ -22,12 +22,12 @@ class Embedder(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.trunk = nn.Sequential(
-            create_convolution(4, 24, 2, (4, 4)),
-            create_convolution(24, 48, 2),
-            create_convolution(48, 48),
-            create_convolution(48, 96, 2),
-            ResidualBlock(96),
-            create_convolution(96, 192, 2),
+            create_convolution(4, 32, 3, (5, 5)),
+            create_convolution(32, 56, 2),
+            create_convolution(56, 56),
+            create_convolution(56, 112, 2),
+            ResidualBlock(112),
+            create_convolution(112, 192, 2),
             ResidualBlock(192),
             create_convolution(192, 320, 2),
             ResidualBlock(320),

@@ -9,7 +9,9 @@ MIN_DEVIATION = 0.03  # keeps the noise of a blank picture from being amplified
 def standardize_image(image: Tensor) -> Tensor:
     """Give each (3, height, width) image in 0-1 zero mean and about unit contrast."""
     centered = image - image.mean(dim=(2, 3), keepdim=True)
-    return centered / ((centered * centered).mean(dim=(1, 2, 3), keepdim=True).sqrt() + MIN_DEVIATION)
+    return centered / (
+        (centered * centered).mean(dim=(1, 2, 3), keepdim=True).sqrt() + MIN_DEVIATION
+    )
 
 
 def join_inputs(image: Tensor, mask: Tensor) -> Tensor:
@@ -27,7 +29,9 @@ def create_convolution(
     padding = ((kernel_size[0] - 1) // 2, horizontal_dilation * ((kernel_size[1] - 1) // 2))
     dilation = (1, horizontal_dilation)
     return nn.Sequential(
-        nn.Conv2d(input_channels, output_channels, kernel_size, stride, padding, dilation, bias=False),
+        nn.Conv2d(
+            input_channels, output_channels, kernel_size, stride, padding, dilation, bias=False
+        ),
         nn.BatchNorm2d(output_channels),
         nn.ReLU(),
     )

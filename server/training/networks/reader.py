@@ -11,7 +11,7 @@ from training.networks.layers import (
 )
 from typeloupe.recognition.model_format import ALPHABET, Content
 
-FRAME_CHANNELS = 224
+FRAME_CHANNELS = 192
 
 
 class Reader(nn.Module):
@@ -23,11 +23,11 @@ class Reader(nn.Module):
             create_convolution(4, 24, 2, (4, 4)),
             create_convolution(24, 48, 2),
             create_convolution(48, 48),
-            create_convolution(48, 80, (2, 1)),
-            ResidualBlock(80),
-            create_convolution(80, 128, (2, 1)),
-            ResidualBlock(128, horizontal_dilation=2),
-            nn.Conv2d(128, FRAME_CHANNELS, (4, 1), bias=False),
+            create_convolution(48, 64, (2, 1)),
+            ResidualBlock(64),
+            create_convolution(64, 112, (2, 1)),
+            ResidualBlock(112, horizontal_dilation=2),
+            nn.Conv2d(112, FRAME_CHANNELS, (4, 1), bias=False),
             nn.BatchNorm2d(FRAME_CHANNELS),
             nn.ReLU(),
             ResidualBlock(FRAME_CHANNELS, (1, 3), 2),

@@ -33,7 +33,9 @@ def read_words_by_script(locale_directory: Path) -> dict[str, list[str]]:
     for name in CATALOG_NAMES:
         for path in locale_directory.glob(f"*/LC_MESSAGES/{name}"):
             text = path.read_text(encoding="utf-8", errors="ignore")
-            words.update(re.split(r"[\s\x00-\x40、。，]+", unicodedata.normalize("NFC", text).lower()))
+            words.update(
+                re.split(r"[\s\x00-\x40、。，]+", unicodedata.normalize("NFC", text).lower())
+            )
 
     words_by_script = defaultdict(list)
     for word in sorted(words):
@@ -41,7 +43,9 @@ def read_words_by_script(locale_directory: Path) -> dict[str, list[str]]:
         if len(scripts) == 1 and 3 <= len(word) <= MAX_WORD_LENGTH and not word.isascii():
             words_by_script[scripts.pop()].append(word)
     selected = {script: _select_words(script, words) for script, words in words_by_script.items()}
-    return {script: words for script, words in selected.items() if len(words) >= MIN_WORDS_PER_SCRIPT}
+    return {
+        script: words for script, words in selected.items() if len(words) >= MIN_WORDS_PER_SCRIPT
+    }
 
 
 def _select_words(script: str, words: list[str]) -> list[str]:

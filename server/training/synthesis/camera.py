@@ -34,7 +34,9 @@ def photograph_picture(
     image = quantize_picture(picture)
 
     sigma_px = 0.3 + text_height_px * 0.035 * randomness.random() ** 2
-    blurred = cv2.GaussianBlur(image, (0, 0), sigma_px, None, sigma_px * randomness.uniform(0.7, 1.3))
+    blurred = cv2.GaussianBlur(
+        image, (0, 0), sigma_px, None, sigma_px * randomness.uniform(0.7, 1.3)
+    )
     if randomness.flip_coin(0.15):  # a phone's sharpening
         amount = randomness.uniform(0.3, 1.2)
         blurred = cv2.addWeighted(blurred, 1 + amount, cv2.blur(blurred, (5, 5)), -amount, 0)

@@ -25,7 +25,9 @@ TEXT_HEIGHT_RANGE_PX = (18, 110)
 MAX_TEXT_WIDTH_PX = 1400
 
 
-def crop_line(placed: PlacedLine, pixels_per_em: float, margin_px: float) -> tuple[PlacedLine, NDArray[np.uint8]]:
+def crop_line(
+    placed: PlacedLine, pixels_per_em: float, margin_px: float
+) -> tuple[PlacedLine, NDArray[np.uint8]]:
     """Return the line in the pixels of a crop around it, and its coverage."""
     left, top, right, bottom = (edge * pixels_per_em for edge in placed.get_bounds())
     moved = placed.move_line(pixels_per_em, margin_px - left, margin_px - top)

@@ -15,7 +15,11 @@ from training.synthesis.framing import STRIP_SHAPE, frame_cropped_line, frame_st
 from training.synthesis.randomness import Randomness
 from training.synthesis.scenes import paint_empty_scene
 from training.synthesis.strips import paint_strip
-from training.synthesis.text import generate_latin_text, generate_other_text, remove_missing_characters
+from training.synthesis.text import (
+    generate_latin_text,
+    generate_other_text,
+    remove_missing_characters,
+)
 from training.synthesis.typesetting import (
     Distortion,
     place_text,

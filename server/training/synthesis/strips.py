@@ -17,7 +17,11 @@ MIN_TEXT_HEIGHT_PX = 13
 
 
 def paint_strip(
-    randomness: Randomness, corpus: Corpus, placed: PlacedLine, is_photograph: bool, has_bridges: bool
+    randomness: Randomness,
+    corpus: Corpus,
+    placed: PlacedLine,
+    is_photograph: bool,
+    has_bridges: bool,
 ) -> NDArray[np.uint8]:
     """Return (height, width, 5): red, green, blue, foreground mask and baseline."""
     mask = rasterize_line(placed.line, placed.transforms, STRIP_SHAPE)
@@ -30,7 +34,9 @@ def paint_strip(
     coverage = np.asarray(cv2.resize(mask, size, interpolation=cv2.INTER_AREA), np.uint8)
     reduced = placed.move_line(height_px / STRIP_HEIGHT_PX, 0, 0)
     scene = paint_scene(randomness, corpus, reduced, coverage, is_photograph)
-    image = np.asarray(cv2.resize(scene, STRIP_SHAPE[::-1], interpolation=cv2.INTER_CUBIC), np.uint8)
+    image = np.asarray(
+        cv2.resize(scene, STRIP_SHAPE[::-1], interpolation=cv2.INTER_CUBIC), np.uint8
+    )
     if randomness.flip_coin(0.3):
         _fill_outside_crop(randomness, image, mask, placed)
     return np.asarray(cv2.merge([*cv2.split(image), mask, _draw_baseline(placed)]), np.uint8)
@@ -59,7 +65,9 @@ def _fill_outside_crop(
 def _draw_baseline(placed: PlacedLine) -> NDArray[np.uint8]:
     """Return a soft ridge along the baseline, from the first glyph to the last."""
     edges = placed.line.boxes[:, [0, 2], None]
-    points = (placed.transforms[:, None, :, 0] * edges + placed.transforms[:, None, :, 2]).reshape(-1, 2)
+    points = (placed.transforms[:, None, :, 0] * edges + placed.transforms[:, None, :, 2]).reshape(
+        -1, 2
+    )
     points = points[np.argsort(points[:, 0])]
     columns = np.arange(STRIP_WIDTH_PX) + 0.5
     baseline_y = np.interp(columns, points[:, 0], points[:, 1], left=np.inf, right=np.inf)

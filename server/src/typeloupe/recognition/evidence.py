@@ -1,0 +1,47 @@
+"""What is known about one candidate, and the numbers that the scorers take from it."""
+
+import math
+from dataclasses import dataclass
+from statistics import median
+
+import numpy as np
+
+from typeloupe.recognition.fitting.parameters import derive_fit_parameters, measure_extra_gaps
+from typeloupe.recognition.fitting.refinement import GlyphFit
+from typeloupe.recognition.retrieval import Candidate
+
+RESIDUAL_FLOOR = 0.001
+
+
+@dataclass(frozen=True)
+class Evidence:
+    candidate: Candidate
+    fits: tuple[
+        GlyphFit, ...
+    ]  # the coarse fit; for a finalist also those on the mask and the matte
+    features: list[float]
+    log_odds: float  # that this is the crop's font, against a font outside the catalog
+
+
+def compute_features(similarity: float, fits: tuple[GlyphFit, ...], text: str) -> list[float]:
+    """Return two values that describe the crop, then values that grow as the match gets worse."""
+    shape_fit = fits[:2][-1]
+    parameters = derive_fit_parameters(shape_fit, text)
+    gap_deviations = np.abs(measure_extra_gaps(shape_fit, text) - parameters.letter_spacing_em)
+    features = [
+        math.log(min(len(shape_fit.line.glyph_ids), 24)),
+        math.log(fits[-1].blur_px),
+        -similarity,
+        math.log(0.003 + np.minimum(gap_deviations, 0.08).mean()),
+        math.log(0.02 + abs(parameters.letter_spacing_em)),
+        math.log(0.05 + abs(math.log(max(parameters.width_scale, 0.1)))),
+        math.log(4 + abs(parameters.slant_deg)),
+    ]
+    for fit in fits:
+        glyph_residuals = fit.glyph_errors / (fit.glyph_energies + 0.1 * fit.glyph_energies.mean())
+        features += [
+            math.log(RESIDUAL_FLOOR + fit.residual),
+            math.log(RESIDUAL_FLOOR + median(glyph_residuals.tolist())),  # ignores a misread glyph
+            math.log(0.1 + abs(fit.spread_px)),
+        ]
+    return features

@@ -1,0 +1,1 @@
+"""Sets text in a candidate font over the crop and measures what stays unexplained."""

@@ -1,0 +1,57 @@
+"""Fits any font to one line, from a quick estimate up to the crop's own resolution."""
+
+from collections.abc import Mapping
+from functools import cached_property
+
+import numpy as np
+from numpy.typing import NDArray
+
+from typeloupe.recognition.fitting.coverage_statistics import measure_coverage
+from typeloupe.recognition.fitting.matting import create_matte_target
+from typeloupe.recognition.fitting.placement import place_glyphs
+from typeloupe.recognition.fitting.refinement import GlyphFit, refine_glyphs
+from typeloupe.recognition.fitting.target import FitTarget, create_mask_target
+from typeloupe.recognition.segmentation import TextLine
+from typeloupe.rendering.fonts import FontSource, load_font
+from typeloupe.rendering.shaping import shape_text
+
+COARSE_ZOOM = 0.5
+STEP_COUNT = 2
+
+
+class LineFitter:
+    def __init__(self, crop: NDArray[np.uint8], line: TextLine) -> None:
+        self._crop = crop
+        self._line = line
+        self._coarse_target = create_mask_target(line.mask, COARSE_ZOOM)
+        self._mask_target = create_mask_target(line.mask, 1)
+        self._statistics = measure_coverage(self._coarse_target.coverage)
+        self._coarse_fits: dict[tuple[FontSource, tuple[int, ...], tuple[int, ...]], GlyphFit] = {}
+
+    @cached_property
+    def _matte_target(self) -> FitTarget:
+        return create_matte_target(self._crop, self._line)
+
+    def fit_text(
+        self, source: FontSource, text: str, features: Mapping[str, int] | None = None
+    ) -> GlyphFit | None:
+        """Fit to the mask at half size. Return None if the font draws nothing for `text`."""
+        line = shape_text(load_font(source), text, features)
+        if not any(line.glyph_ids):
+            return None
+        key = (source, tuple(line.glyph_ids), tuple(line.character_indices))
+        if key not in self._coarse_fits:
+            transforms = place_glyphs(line, self._coarse_target, self._statistics)
+            self._coarse_fits[key] = refine_glyphs(
+                line, transforms, self._coarse_target, self._statistics.shear, STEP_COUNT
+            )
+        return self._coarse_fits[key]
+
+    def refine_on_mask(self, fit: GlyphFit) -> GlyphFit:
+        return self._refine_fit(fit, self._mask_target)
+
+    def refine_on_matte(self, fit: GlyphFit) -> GlyphFit:
+        return self._refine_fit(fit, self._matte_target)
+
+    def _refine_fit(self, fit: GlyphFit, target: FitTarget) -> GlyphFit:
+        return refine_glyphs(fit.line, fit.transforms, target, self._statistics.shear, STEP_COUNT)

@@ -1,0 +1,84 @@
+"""Describes a font for the catalog: its embeddings and what its letterforms look like."""
+
+import hashlib
+import math
+from functools import cache
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+from rapidfuzz.distance import LCSseq
+
+from typeloupe.recognition.model_format import (
+    STRIP_HEIGHT_PX,
+    STYLE_TAGS,
+    TEXT_HEIGHT_PX,
+    WIDTH_MULTIPLE_PX,
+    Content,
+)
+from typeloupe.recognition.models import StripModel, apply_sigmoid, get_model_path
+from typeloupe.recognition.reading import TextReader
+from typeloupe.recognition.types import FontDescriptor
+from typeloupe.rendering.fonts import FontSource, load_font
+from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
+from typeloupe.rendering.shaping import shape_text
+
+# The frequent and the distinctive characters of each class. An import's time grows with them.
+SPECIMEN_TEXTS = ("hamburg festly ocki", "GRAMS QUEKT", "137425")
+LEGIBILITY_TEXTS = ("end", "Hamburg style", "GRAND HOUSE")
+MIN_LEGIBLE_SHARE = 0.4
+MIN_LEGIBLE_COUNT = 3
+MARGIN_PX = 4
+MAX_TEXT_WIDTH_PX = 1200
+MIN_TAG_PROBABILITY = 0.5
+
+
+@cache
+def get_model_version() -> str:
+    """Return a value that changes whenever stored embeddings stop being comparable."""
+    content = get_model_path("embedder").read_bytes() + "".join(SPECIMEN_TEXTS).encode()
+    return hashlib.sha256(content).hexdigest()[:12]
+
+
+class FontIndexer:
+    def __init__(self) -> None:
+        self._embedder = StripModel("embedder")
+        self._reader = TextReader()
+
+    def describe_font(self, source: FontSource) -> FontDescriptor:
+        outputs = [
+            self._embedder.compute_outputs(*_render_strip(source, text)) for text in SPECIMEN_TEXTS
+        ]
+        embeddings, tag_logits = map(np.stack, zip(*outputs, strict=True))
+        tag_probabilities = apply_sigmoid(tag_logits[:2]).mean(axis=0)
+        tags = zip(STYLE_TAGS, tag_probabilities, strict=True)
+        return FontDescriptor(
+            embeddings=embeddings,
+            style_tags=tuple(
+                tag for tag, probability in tags if probability >= MIN_TAG_PROBABILITY
+            ),
+            draws_latin_letters=any(self._is_legible(source, text) for text in LEGIBILITY_TEXTS),
+        )
+
+    def _is_legible(self, source: FontSource, text: str) -> bool:
+        reading = self._reader.read_strip(*_render_strip(source, text))
+        legible_count = LCSseq.similarity(reading.text.lower(), text.lower())
+        required_count = max(MIN_LEGIBLE_COUNT, MIN_LEGIBLE_SHARE * len(text))
+        return reading.content == Content.LATIN and legible_count >= required_count
+
+
+def _render_strip(source: FontSource, text: str) -> tuple[NDArray[np.uint8], NDArray[np.float32]]:
+    """Return `text` as a black-on-white RGB strip, and as its mask."""
+    line = shape_text(load_font(source), text)
+    coverage = np.zeros((STRIP_HEIGHT_PX, WIDTH_MULTIPLE_PX), dtype=np.uint8)
+    if line.glyph_ids:
+        left, top, right, bottom = line.get_bounds()
+        scale = min(TEXT_HEIGHT_PX / (bottom - top), MAX_TEXT_WIDTH_PX / (right - left))
+        origin = (MARGIN_PX - scale * left, (STRIP_HEIGHT_PX - scale * (top + bottom)) / 2)
+        width = scale * (right - left) + 2 * MARGIN_PX
+        shape = (STRIP_HEIGHT_PX, math.ceil(width / WIDTH_MULTIPLE_PX) * WIDTH_MULTIPLE_PX)
+        coverage = rasterize_line(
+            line, create_transforms(line.origins * scale + origin, scale), shape
+        )
+    image = np.asarray(cv2.cvtColor(255 - coverage, cv2.COLOR_GRAY2RGB), np.uint8)
+    return image, coverage.astype(np.float32) / np.float32(255)

@@ -1,0 +1,19 @@
+"""Draws a fit in the crop's own pixels, with the line's tilt and arch."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+from typeloupe.recognition.fitting.refinement import GlyphFit
+from typeloupe.recognition.geometry import StripFrame
+from typeloupe.rendering.rasterizer import rasterize_line
+
+
+def draw_overlay(fit: GlyphFit, frame: StripFrame, shape: tuple[int, ...]) -> NDArray[np.uint8]:
+    """Return coverage in 0-255 for a crop of the given (height, width) shape."""
+    # A box's two bottom corners and top center determine the glyph's transform in the crop.
+    corners_em = np.ones((len(fit.transforms), 3, 3))
+    corners_em[:, :2] = fit.line.boxes[:, [[0, 2, 0], [3, 3, 1]]]
+    corners_em[:, 0, 2] = corners_em[:, 0, :2].mean(axis=1)
+    in_strip = fit.transforms @ corners_em
+    in_crop = np.stack(frame.map_to_crop(in_strip[:, 0], in_strip[:, 1]), axis=1)
+    return rasterize_line(fit.line, in_crop @ np.linalg.inv(corners_em), shape)

@@ -1,0 +1,123 @@
+"""Runs the stages in order."""
+
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import numpy as np
+from numpy.typing import NDArray
+
+from typeloupe.recognition.comparison import CandidateComparison
+from typeloupe.recognition.evidence import Evidence
+from typeloupe.recognition.fitting.fitter import LineFitter
+from typeloupe.recognition.fitting.parameters import derive_fit_parameters
+from typeloupe.recognition.fitting.variants import find_best_variant
+from typeloupe.recognition.grouping import FontGroup, group_fonts
+from typeloupe.recognition.model_format import Content
+from typeloupe.recognition.models import StripModel
+from typeloupe.recognition.overlay import draw_overlay
+from typeloupe.recognition.reading import TextReader
+from typeloupe.recognition.retrieval import FontSearch
+from typeloupe.recognition.runtime import prepare_runtime
+from typeloupe.recognition.scoring import Scorer, convert_to_score
+from typeloupe.recognition.segmentation import LineSegmenter
+from typeloupe.recognition.types import FontIndex, FontMatch, NoLatinGlyphsError, Recognition
+from typeloupe.rendering.fonts import FontSource
+
+MAX_MATCH_COUNT = 31
+CANDIDATE_FAMILY_COUNT = 33
+NEAREST_FAMILY_COUNT = 10
+MAX_FITTED_RESIDUAL = 0.4  # the parameters of a worse fit mean nothing
+
+
+class FontRecognizer:
+    def __init__(self) -> None:
+        prepare_runtime()
+        self._segmenter = LineSegmenter()
+        self._reader = TextReader()
+        self._embedder = StripModel("embedder")
+        self._scorer = Scorer()
+
+    def recognize_crop(
+        self,
+        image: NDArray[np.uint8],
+        font_index: FontIndex,
+        eligible_rows: NDArray[np.bool_],
+        typed_text: str | None,
+    ) -> Recognition:
+        """Rank the `eligible_rows` for an RGB crop. Raise NoLatinGlyphsError for another script."""
+        durations_ms: dict[str, float] = {}
+        text, ranking = self.rank_candidates(
+            image, font_index, eligible_rows, typed_text, durations_ms
+        )
+        with _time_stage("group", durations_ms):
+            groups = group_fonts(ranking, font_index)[:MAX_MATCH_COUNT]
+            matches = [_create_match(group, text) for group in groups]
+        return Recognition(text, matches, durations_ms)
+
+    def rank_candidates(
+        self,
+        image: NDArray[np.uint8],
+        font_index: FontIndex,
+        eligible_rows: NDArray[np.bool_],
+        typed_text: str | None,
+        durations_ms: dict[str, float],
+    ) -> tuple[str, list[Evidence]]:
+        """Return the text and the evidence, best first. Add each stage's time to `durations_ms`."""
+        with _time_stage("segment", durations_ms):
+            line = self._segmenter.find_line(image)
+        if line is None:
+            return "", []
+        with _time_stage("read", durations_ms):
+            reading = self._reader.read_strip(line.image, line.mask)
+        if reading.content == Content.OTHER_SCRIPT:
+            raise NoLatinGlyphsError("The crop's text is not in the Latin script.")
+        if reading.content == Content.NO_TEXT or not reading.text:
+            return "", []
+
+        with _time_stage("retrieve", durations_ms):
+            embedding, _ = self._embedder.compute_outputs(line.image, line.mask)
+            search = FontSearch(font_index, embedding, reading.text)
+            nearest = search.select_candidates(np.ones_like(eligible_rows), NEAREST_FAMILY_COUNT)
+            candidates = search.select_candidates(eligible_rows, CANDIDATE_FAMILY_COUNT)
+        with _time_stage("spell", durations_ms):
+            comparison = CandidateComparison(
+                LineFitter(image, line), self._scorer, font_index, nearest
+            )
+            text = comparison.choose_text(reading, typed_text)
+        with _time_stage("compare", durations_ms):
+            return text, comparison.rank_candidates(candidates, text)
+
+    def render_overlay(
+        self, image: NDArray[np.uint8], source: FontSource, text: str
+    ) -> NDArray[np.uint8] | None:
+        """Return the coverage of `text` fitted to an RGB crop, or None if there is nothing to fit."""
+        line = self._segmenter.find_line(image)
+        if line is None:
+            return None
+        fitter = LineFitter(image, line)
+        fit = fitter.fit_text(source, text)
+        if fit is None:
+            return None
+        fit = fitter.refine_on_mask(find_best_variant(fitter, source, text, fit))
+        return draw_overlay(fit, line.frame, image.shape[:2])
+
+
+def _create_match(group: FontGroup, text: str) -> FontMatch:
+    leader, *equivalents = group.row_indices
+    fit = group.evidence.fits[:2][-1]
+    return FontMatch(
+        row_index=leader,
+        score=convert_to_score(group.evidence.log_odds),
+        equivalent_row_indices=tuple(equivalents),
+        fit_parameters=derive_fit_parameters(fit, text)
+        if fit.residual < MAX_FITTED_RESIDUAL
+        else None,
+    )
+
+
+@contextmanager
+def _time_stage(name: str, durations_ms: dict[str, float]) -> Iterator[None]:
+    started_at = time.perf_counter()
+    yield
+    durations_ms[name] = 1000 * (time.perf_counter() - started_at)

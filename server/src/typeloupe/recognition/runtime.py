@@ -1,0 +1,21 @@
+"""Prepares the numeric libraries, so that a process's first match is as quick as its later ones."""
+
+import cv2
+import numpy as np
+from threadpoolctl import threadpool_limits
+
+from typeloupe.recognition.fitting.chain_search import search_glyph_chain
+from typeloupe.recognition.fitting.coverage_statistics import measure_coverage
+from typeloupe.recognition.fitting.moments import accumulate_moments
+
+
+def prepare_runtime() -> None:
+    # The arrays are small and each core has a worker process, so more threads only contend.
+    cv2.setNumThreads(0)
+    threadpool_limits(1)
+
+    # Numba compiles a kernel, or loads it from its cache, at the first call.
+    coverage = np.ones((4, 4), dtype=np.float32)
+    measure_coverage(coverage)
+    search_glyph_chain(coverage, np.array([0, 4]), np.array([0]), coverage)
+    accumulate_moments(coverage, coverage, np.zeros((1, 2)), np.array([[1, 3]] * 4))

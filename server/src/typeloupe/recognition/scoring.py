@@ -1,0 +1,43 @@
+"""Turns a candidate's features into odds, and odds into the score that users see.
+
+A score depends on the crop and the font alone, never on the other candidates.
+"""
+
+import numpy as np
+
+from typeloupe.recognition.evidence import Evidence, compute_features
+from typeloupe.recognition.fitting.refinement import GlyphFit
+from typeloupe.recognition.models import create_session
+from typeloupe.recognition.retrieval import Candidate
+
+EXACT_MATCH_SCORE = 0.85
+# The scorers are shifted so that an exact match starts at log odds of 0. Far below it, where a
+# probability would be all but zero, the score falls slowly and reads as similarity.
+SCORES_BY_LOG_ODDS = {
+    -60: 0.0,
+    -25: 0.35,
+    -12: 0.6,
+    0: EXACT_MATCH_SCORE,
+    4: 0.96,
+    8: 0.99,
+    40: 1.0,
+}
+
+
+class Scorer:
+    def __init__(self) -> None:
+        self._coarse_session = create_session("coarse_scorer")
+        self._final_session = create_session("final_scorer")
+
+    def weigh_evidence(
+        self, candidate: Candidate, fits: tuple[GlyphFit, ...], text: str
+    ) -> Evidence:
+        features = compute_features(candidate.similarity, fits, text)
+        session = self._coarse_session if len(fits) == 1 else self._final_session
+        (log_odds,) = session.run(None, {"features": np.array([features], dtype=np.float32)})
+        return Evidence(candidate, fits, features, log_odds.item())
+
+
+def convert_to_score(log_odds: float) -> float:
+    score = np.interp(log_odds, list(SCORES_BY_LOG_ODDS), list(SCORES_BY_LOG_ODDS.values()))
+    return round(float(score), 4)
