@@ -8,7 +8,7 @@ import type { Typefaces } from './loadTypefaces';
 const FONT_SIZE = 0.7;
 const BASELINE_POSITION = 0.72;
 // Share of the image's width.
-const OVERLAY_MARGIN = 0.04;
+const OVERLAY_MARGIN = 0.022;
 
 /** Each method returns a black-on-transparent PNG. */
 export interface TextRenderer {

@@ -37,7 +37,7 @@ export function ComparisonCard({ identification, font, rank }: Props) {
   return (
     <Card style={styles.card}>
       <Row>
-        <Text variant="label" role="heading">
+        <Text variant="label" role="heading" style={styles.title}>
           {t('title')}
         </Text>
         <Text variant="label" hasTabularFigures>
@@ -72,5 +72,6 @@ export function ComparisonCard({ identification, font, rank }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  title: { flex: 1 },
   crop: { marginTop: spacing.sm },
 });

@@ -3,19 +3,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MatchedIdentification } from '../../services/identifications/identification';
 import { usePreviewText } from '../../services/previews/usePreviewText';
 import type { FontMatch } from '../../services/search/fontMatch';
-import { FontBadges } from '../fonts/FontBadges';
 import { FontSample } from '../fonts/FontSample';
 import { PreviewTextField } from '../fonts/PreviewTextField';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
-import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
+import { useIsTypingOnShortScreen } from '../ui/useIsTypingOnShortScreen';
 import { ComparisonCard } from './ComparisonCard';
 import { EquivalentFonts } from './EquivalentFonts';
 import { FontDetailFooter } from './FontDetailFooter';
+import { FontHeading } from './FontHeading';
 import { RecreationTable } from './RecreationTable';
 import { useFontActions } from './useFontActions';
 
@@ -29,6 +28,7 @@ export function FontDetail({ identification, font, rank }: Props) {
   const { t } = useTranslation('fontDetail');
   const { copyText, shareFont, openWebPage } = useFontActions(font);
   const { fieldText, setFieldText, sampleText } = usePreviewText(identification);
+  const isTypingOnShortScreen = useIsTypingOnShortScreen();
 
   return (
     <Screen>
@@ -47,15 +47,7 @@ export function FontDetail({ identification, font, rank }: Props) {
         contentContainerStyle={styles.content}
       >
         <View style={styles.specimen}>
-          <Text variant="title" role="heading">
-            {font.name}
-          </Text>
-          <Row>
-            <Text color="onSurfaceVariant">
-              {font.styleName} · {font.publisher}
-            </Text>
-            <FontBadges font={font} />
-          </Row>
+          {!isTypingOnShortScreen && <FontHeading font={font} />}
           <FontSample
             match={identification.match}
             font={font}

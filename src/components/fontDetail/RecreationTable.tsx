@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasPerspectiveCorrection } from '../../services/images/geometry/correction';
 import type { EditedPhoto } from '../../services/images/photo';
 import { createCss } from '../../services/lettering/createCss';
@@ -51,9 +51,15 @@ function ValueRow({ label, value }: { label: string; value: string }) {
   return (
     <View accessible aria-label={`${label}: ${value}`}>
       <TableRow>
-        <Text color="onSurfaceVariant">{label}</Text>
+        <Text color="onSurfaceVariant" style={styles.label}>
+          {label}
+        </Text>
         <Text hasTabularFigures>{value}</Text>
       </TableRow>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useServices } from '../../services/context';
 import { useIsIdentifying } from '../../services/identifications/hooks';
 import type { Identification } from '../../services/identifications/identification';
 import { isPending } from '../../services/identifications/progress';
@@ -9,34 +7,19 @@ import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-import { TextButton } from '../ui/TextButton';
 
 export function HistoryRowStatus({ identification }: { identification: Identification }) {
-  const { id, progress, match, chosenFont } = identification;
-  const { t } = useTranslation(['history', 'results', 'common']);
-  const { identifications } = useServices();
+  const { progress, match, chosenFont } = identification;
+  const { t } = useTranslation(['history', 'results']);
   const isIdentifying = useIsIdentifying(identification);
 
   if (isIdentifying) return <Spinner label={t('identifying')} />;
   if (isPending(progress)) return <Icon name="cloud-off-outline" color="onSurfaceVariant" />;
   if (chosenFont) return <Badge tone="success" label={t('results:chosen')} />;
-  if (match?.topMatch) {
-    return (
-      <Text variant="captionStrong" hasTabularFigures maxFontSizeMultiplier={1.5}>
-        {formatScore(match.topMatch.score)}
-      </Text>
-    );
-  }
-  if (progress.status !== 'failed') return null;
+  if (!match?.topMatch) return null;
   return (
-    <TextButton
-      label={t('common:retry')}
-      onPress={() => identifications.matchAgain(id)}
-      style={styles.retryButton}
-    />
+    <Text variant="captionStrong" hasTabularFigures maxFontSizeMultiplier={1.5}>
+      {formatScore(match.topMatch.score)}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  retryButton: { paddingHorizontal: 0 },
-});

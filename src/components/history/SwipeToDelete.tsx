@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,16 +7,22 @@ import { Text } from '../ui/Text';
 import { useAppTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
+interface Props {
+  onDelete: () => void;
+  /** `isSwiped` is true from the start of a swipe until the row closes again. */
+  children: (isSwiped: boolean) => ReactNode;
+}
+
 /** A swipe to the left reveals a Delete button behind `children`. */
-export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete: () => void }>) {
+export function SwipeToDelete({ onDelete, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   const renderDeleteButton = () => (
     <Touchable
       aria-label={t('delete')}
-      aria-hidden={!isOpen}
+      aria-hidden={!isSwiped}
       onPress={onDelete}
       style={[styles.deleteButton, { backgroundColor: colors.error }]}
     >
@@ -31,11 +37,11 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
     <Swipeable
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableWillOpen={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={{ backgroundColor: colors.background }}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

@@ -7,6 +7,7 @@ import {
   type MatchedIdentification,
 } from '../../services/identifications/identification';
 import { useReopenEditor } from '../editor/useReopenEditor';
+import { CropImage } from '../identifications/CropImage';
 import { InlineButton } from '../ui/InlineButton';
 import { Row } from '../ui/Row';
 import { TextDialog } from '../ui/TextDialog';
@@ -35,13 +36,14 @@ export function RefinementActions({ identification }: { identification: MatchedI
       {isCorrecting && (
         <TextDialog
           title={t('correctLetters.title')}
-          message={t('correctLetters.hint')}
           fieldLabel={t('correctLetters.label')}
           submitLabel={t('matchAgain')}
           initialText={query.typedText ?? identification.match.recognizedText}
           onSubmit={matchWithLetters}
           onCancel={() => setIsCorrecting(false)}
-        />
+        >
+          <CropImage crop={identification.crop} style={styles.crop} />
+        </TextDialog>
       )}
     </Row>
   );
@@ -49,4 +51,5 @@ export function RefinementActions({ identification }: { identification: MatchedI
 
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: spacing.screen, rowGap: 0 },
+  crop: { height: 56 },
 });

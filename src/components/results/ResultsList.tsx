@@ -6,6 +6,7 @@ import { usePreviewText } from '../../services/previews/usePreviewText';
 import type { FontMatch } from '../../services/search/fontMatch';
 import { PreviewTextField } from '../fonts/PreviewTextField';
 import { spacing } from '../ui/theme';
+import { useIsTypingOnShortScreen } from '../ui/useIsTypingOnShortScreen';
 import { AttemptNotice } from './AttemptNotice';
 import { RefinementActions } from './RefinementActions';
 import { RematchChips } from './RematchChips';
@@ -20,6 +21,7 @@ interface Props {
 export function ResultsList({ identification, results }: Props) {
   const { fieldText, setFieldText, sampleText } = usePreviewText(identification);
   const isStale = useIsIdentifying(identification);
+  const isTypingOnShortScreen = useIsTypingOnShortScreen();
   const { initialPreviewText, searchedFontCount } = identification.match;
   const [topMatch, ...similarFonts] = results;
   const itemProps = { identification, sampleText, isStale };
@@ -39,7 +41,7 @@ export function ResultsList({ identification, results }: Props) {
         ListHeaderComponent={
           <>
             <View style={styles.filters}>
-              <RematchChips identification={identification} />
+              {!isTypingOnShortScreen && <RematchChips identification={identification} />}
               <AttemptNotice identification={identification} />
             </View>
             {topMatch && (
@@ -55,7 +57,6 @@ export function ResultsList({ identification, results }: Props) {
         // Every mounted row requests a preview for each change of the text.
         windowSize={5}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
     </>

@@ -38,7 +38,6 @@ export function CategoryChips({ value, onChange }: Props) {
           <Chip
             key={category}
             mode="outlined"
-            compact
             selected={isSelected}
             showSelectedCheck={false}
             hitSlop={spacing.xs}
@@ -62,7 +61,8 @@ export function CategoryChips({ value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  // Narrow enough for the last chip to show at the edge of a 320-point screen.
+  row: { gap: 6, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   chip: { borderRadius: sizes.touchTarget },
-  label: { ...typography.chip, marginVertical: spacing.sm },
+  label: { ...typography.chip, marginVertical: spacing.sm, marginLeft: 10, marginRight: 10 },
 });

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { isLatinText, MAX_TEXT_LENGTH, normalizeText } from '../../services/latinText';
 import { Dialog } from './Dialog';
 import { LatinTextField } from './LatinTextField';
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
-  message: string;
+  message?: string;
   fieldLabel: string;
   submitLabel: string;
   initialText: string;
@@ -16,7 +16,8 @@ interface Props {
 }
 
 export function TextDialog(props: Props) {
-  const { fieldLabel, submitLabel, initialText, maxLength, onSubmit, ...dialogProps } = props;
+  const { fieldLabel, submitLabel, initialText, maxLength, onSubmit, children, ...dialogProps } =
+    props;
   const [text, setText] = useState(initialText);
   const isValid = isLatinText(text);
 
@@ -30,6 +31,7 @@ export function TextDialog(props: Props) {
       isDismissable={text === initialText}
       confirmButton={{ label: submitLabel, disabled: !isValid, onPress: submitText }}
     >
+      {children}
       <LatinTextField
         autoFocus
         label={fieldLabel}

@@ -57,6 +57,8 @@ export class HttpFontSearchClient implements FontSearchClient {
   async downloadPreview({ fontId, ...query }: PreviewRequest, { signal }: RequestOptions) {
     const result = await this.api.GET('/fonts/{fontId}/preview', {
       params: { path: { fontId }, query },
+      // The app stores this copy itself, and cannot clear the system's HTTP cache on deletion.
+      headers: { 'Cache-Control': 'no-store' },
       parseAs: 'arrayBuffer',
       signal,
     });

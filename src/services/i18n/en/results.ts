@@ -37,7 +37,6 @@ export const results = {
   correctLetters: {
     action: 'Correct letters',
     title: 'Correct the letters',
-    hint: 'Type the line exactly as it appears in your photo.',
     label: 'Letters in the photo',
   },
 } as const;
