@@ -61,6 +61,7 @@ async function main(): Promise<void> {
 
   void superviseChild(startServer()).then(stopAndExit);
   await waitForServer();
+  console.log(`The API listens on http://localhost:${API_PORT} and on the local network.\n`);
   // In raw mode Expo reads Ctrl-C as a key and exits, and no signal reaches the other processes.
   await superviseChild(startExpo()).then(stopAndExit);
 }

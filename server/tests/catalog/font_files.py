@@ -45,6 +45,15 @@ def create_font(package="lato", *, weight_class=400, axes=None, instances=None, 
     return font
 
 
+def create_symbol_font():
+    """Return a font that maps every character, letters included, to a symbol."""
+    font = create_font()
+    symbol_names = [font.getBestCmap()[ord(symbol)] for symbol in "|*¤÷»±¬^~"]
+    for table in font["cmap"].tables:
+        table.cmap = {code: symbol_names[code % len(symbol_names)] for code in table.cmap}
+    return font
+
+
 def save_font(font, path):
     path.parent.mkdir(parents=True, exist_ok=True)
     font.flavor = {".woff": "woff", ".woff2": "woff2"}.get(path.suffix)

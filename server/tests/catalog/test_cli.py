@@ -1,12 +1,12 @@
 import pytest
-from typeloupe.recognition.indexer import get_model_version
 
-from tests.catalog.font_files import write_font, write_manifest
+from tests.catalog.font_files import create_symbol_font, save_font, write_font, write_manifest
 from tests.font_factory import add_font
 from typeloupe.catalog.entries import Origin
 from typeloupe.catalog.licenses import License
 from typeloupe.catalog.search_index import get_search_index
 from typeloupe.catalog.services import get_font_source
+from typeloupe.recognition.indexer import get_model_version
 
 
 def test_import_manifest_imports_valid_rows_and_fails_for_others(run_command, source_directory):
@@ -18,6 +18,15 @@ def test_import_manifest_imports_valid_rows_and_fails_for_others(run_command, so
     assert result.exit_code == 1
     assert "1 added" in result.stdout
     assert "row 3, column license" in result.stderr
+
+
+def test_import_manifest_keeps_an_illegible_font_on_request(run_command, source_directory):
+    save_font(create_symbol_font(), source_directory / "example.ttf")
+    manifest_path = write_manifest(source_directory, {})
+
+    result = run_command("import-manifest", manifest_path, "--keep-illegible")
+
+    assert "1 added" in result.stdout
 
 
 def test_import_directory_names_a_corrupt_file_and_succeeds(run_command, source_directory):

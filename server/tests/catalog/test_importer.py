@@ -1,8 +1,13 @@
 import numpy as np
 import pytest
-from typeloupe.recognition.indexer import get_model_version
 
-from tests.catalog.font_files import create_font, save_font, write_collection, write_font
+from tests.catalog.font_files import (
+    create_font,
+    create_symbol_font,
+    save_font,
+    write_collection,
+    write_font,
+)
 from tests.starter_fonts import get_starter_font_source
 from typeloupe.catalog import changes
 from typeloupe.catalog.importer import NO_LETTERS_REASON, Outcome, import_fonts
@@ -10,6 +15,7 @@ from typeloupe.catalog.models import Font
 from typeloupe.catalog.search_index import get_search_index
 from typeloupe.catalog.services import get_font_source
 from typeloupe.catalog.sources.directory import FallbackMetadata, list_directory_fonts
+from typeloupe.recognition.indexer import get_model_version
 from typeloupe.rendering.preview import render_preview
 
 
@@ -148,11 +154,7 @@ def test_tags_font_without_metadata_by_its_letterforms(
 def test_skips_font_that_draws_symbols_for_letters(
     import_directory, source_directory, list_stored_files
 ):
-    font = create_font()
-    symbol_names = [font.getBestCmap()[ord(symbol)] for symbol in "|*¤÷»±¬^~"]
-    for table in font["cmap"].tables:
-        table.cmap = {code: symbol_names[code % len(symbol_names)] for code in table.cmap}
-    save_font(font, source_directory / "symbols.ttf")
+    save_font(create_symbol_font(), source_directory / "symbols.ttf")
 
     [skipped_font] = import_directory().skipped_fonts
 

@@ -1,4 +1,4 @@
-"""The frame around every command that changes the catalog."""
+"""Commits changes to the catalog and publishes them to running workers."""
 
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
@@ -47,15 +47,15 @@ def _delete_unused_files(content_hashes: set[str]) -> None:
 def change_catalog() -> Iterator[set[str]]:
     """Publish the block's changes once, at its end, since each reload stalls the workers.
 
-    Yields a set for the content hashes that the block stops using. Their files are deleted unless
-    another font uses them.
+    Yields a set for the content hashes that the block may leave unused. Those that no font has in
+    the end lose their stored files.
     """
-    released_hashes: set[str] = set()
+    touched_hashes: set[str] = set()
     try:
-        yield released_hashes
+        yield touched_hashes
         db.session.commit()
     finally:
         # After an interruption, this publishes the batches that were committed.
         db.session.rollback()
         publish_changes()
-        _delete_unused_files(released_hashes)
+        _delete_unused_files(touched_hashes)

@@ -73,15 +73,24 @@ def _import_listing(listing: FontListing, process_count: int) -> None:
 @catalog_cli.command("import-manifest")
 @click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 @click.option("--encoding", default=DEFAULT_ENCODING, show_default="UTF-8", help="Such as cp1252.")
+@click.option(
+    "--keep-illegible",
+    "has_verified_letters",
+    is_flag=True,
+    help="Import decorative fonts that would be skipped as symbol fonts.",
+)
 @process_count_option
 @_report_errors()
-def import_manifest(file: Path, encoding: str, process_count: int) -> None:
+def import_manifest(
+    file: Path, encoding: str, has_verified_letters: bool, process_count: int
+) -> None:
     """Import the fonts that a CSV file lists.
 
     The columns of FILE are file (relative to FILE), name, publisher, license (free, freemium,
     commercial or google) and source_url, and optionally style_tags and style_name.
     """
-    _import_listing(list_manifest_fonts(file, encoding), process_count)
+    listing = list_manifest_fonts(file, encoding, has_verified_letters=has_verified_letters)
+    _import_listing(listing, process_count)
 
 
 @catalog_cli.command("import-google")

@@ -51,6 +51,7 @@ class Family:
     source_url: str
     origin: Origin
     style_tags: tuple[str, ...] = ()
+    has_verified_letters: bool = False  # if so, import it even if the recognizer cannot read it
     is_latin_first: bool = True
     release_date: date = UNKNOWN_RELEASE_DATE
 

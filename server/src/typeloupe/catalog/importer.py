@@ -9,11 +9,12 @@ from typeloupe.catalog.changes import change_catalog, commit_in_batches
 from typeloupe.catalog.entries import FontEntry, SkippedFont
 from typeloupe.catalog.errors import UnusableFontError
 from typeloupe.catalog.identity import derive_font_id, find_stored_fonts
-from typeloupe.catalog.indexing import IndexingJob, index_fonts
+from typeloupe.catalog.indexing import IndexingJob, IndexingResult, index_fonts
 from typeloupe.catalog.models import Font
 from typeloupe.catalog.services import get_font_source
 from typeloupe.database import db
 from typeloupe.recognition.indexer import get_model_version
+from typeloupe.recognition.types import FontDescriptor
 from typeloupe.settings import get_settings
 
 DUPLICATE_REASON = "duplicate: an earlier file has the same family, style and publisher"
@@ -87,25 +88,34 @@ def _update_indexed_fonts(entries: Sequence[FontEntry], report: ImportReport) ->
     return pending_fonts
 
 
+def _save_font(pending: _PendingFont, descriptor: FontDescriptor) -> Outcome:
+    font = pending.stored_font or Font(id=pending.font_id)
+    _apply_entry(font, pending.entry)
+    font.set_descriptor(descriptor, get_model_version())
+    db.session.add(font)
+    return Outcome.UPDATED if pending.stored_font else Outcome.ADDED
+
+
+def _record_result(pending: _PendingFont, result: IndexingResult, report: ImportReport) -> None:
+    entry = pending.entry
+    if isinstance(result, UnusableFontError):
+        report.skipped_fonts.append(SkippedFont(entry.label, str(result)))
+    elif result.draws_latin_letters or entry.family.has_verified_letters:
+        report.font_counts[_save_font(pending, result)] += 1
+    else:
+        report.skipped_fonts.append(SkippedFont(entry.label, NO_LETTERS_REASON))
+
+
 def import_fonts(entries: Sequence[FontEntry], process_count: int = 1) -> ImportReport:
     """Add or update a font for each entry. Repeating the call resumes it, or changes nothing."""
     report = ImportReport()
-    with change_catalog() as released_hashes:
+    with change_catalog() as touched_hashes:
         pending_fonts = _update_indexed_fonts(entries, report)
         jobs = [IndexingJob(p.entry.file, p.entry.style.axis_values) for p in pending_fonts]
         with index_fonts(jobs, get_settings().font_directory, process_count) as results:
             for pending, result in commit_in_batches(zip(pending_fonts, results, strict=True)):
-                entry = pending.entry
-                if isinstance(result, UnusableFontError) or not result.draws_latin_letters:
-                    reason = str(result) if isinstance(result, Exception) else NO_LETTERS_REASON
-                    report.skipped_fonts.append(SkippedFont(entry.label, reason))
-                    released_hashes.add(entry.file.content_hash)
-                    continue
+                touched_hashes.add(pending.entry.file.content_hash)
                 if pending.stored_font:
-                    released_hashes.add(pending.stored_font.content_hash)
-                font = pending.stored_font or Font(id=pending.font_id)
-                _apply_entry(font, entry)
-                font.set_descriptor(result, get_model_version())
-                db.session.add(font)
-                report.font_counts[Outcome.UPDATED if pending.stored_font else Outcome.ADDED] += 1
+                    touched_hashes.add(pending.stored_font.content_hash)
+                _record_result(pending, result, report)
     return report

@@ -51,10 +51,10 @@ def count_matching_fonts(font_filter: FontFilter) -> int:
 
 def remove_matching_fonts(font_filter: FontFilter) -> int:
     """Delete the fonts with their files, and return their count."""
-    with change_catalog() as released_hashes:
+    with change_catalog() as touched_hashes:
         statement = delete(Font).where(*font_filter.build_conditions()).returning(Font.content_hash)
         content_hashes = db.session.scalars(statement).all()
-        released_hashes.update(content_hashes)
+        touched_hashes.update(content_hashes)
     return len(content_hashes)
 
 

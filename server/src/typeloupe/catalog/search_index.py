@@ -1,15 +1,16 @@
 """The in-memory copy of the catalog that each process searches."""
 
+import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 from threading import Lock
-from typing import overload
+from typing import Any, overload
 from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import select
+from sqlalchemy import Text, select
 
 from typeloupe.catalog.errors import StaleIndexError
 from typeloupe.catalog.licenses import LICENSES_BY_CATEGORY, Category
@@ -38,7 +39,7 @@ class _LazyFontSources(Sequence[FontSource]):
     """Builds a `FontSource` only for the few rows that a match looks at."""
 
     font_directory: Path
-    files: Sequence[tuple[str, dict[str, float]]]  # content hash and axis values
+    files: Sequence[tuple[str, str]]  # content hash, and axis values as JSON
 
     def __len__(self) -> int:
         return len(self.files)
@@ -50,61 +51,68 @@ class _LazyFontSources(Sequence[FontSource]):
     def __getitem__(self, index: int | slice) -> FontSource | Sequence[FontSource]:
         if isinstance(index, slice):
             return _LazyFontSources(self.font_directory, self.files[index])
-        return get_stored_source(self.font_directory, *self.files[index])
+        content_hash, axis_values_json = self.files[index]
+        return get_stored_source(self.font_directory, content_hash, json.loads(axis_values_json))
+
+
+def _fetch_columns(model_version: str) -> dict[str, list[Any]]:
+    """Return the values of all fonts by column name."""
+    query = (
+        select(
+            Font.id,
+            Font.family_name,
+            Font.license,
+            Font.precedence,
+            Font.weight,
+            Font.content_hash,
+            Font.axis_values.cast(Text).label("axis_values_json"),
+            Font.embeddings,
+        )
+        .where(Font.model_version == model_version)
+        # A fixed order makes ties between fonts break the same way in every process.
+        .order_by(Font.id)
+        # Batches keep the driver from buffering the whole table as text.
+        .execution_options(yield_per=FETCH_BATCH_SIZE)
+    )
+    columns: dict[str, list[Any]] = {column.name: [] for column in query.selected_columns}
+    for rows in db.session.connection().execute(query).partitions():
+        for column, values in zip(columns.values(), zip(*rows, strict=True), strict=True):
+            column += values
+    return columns
 
 
 def _stack_embeddings(stored_embeddings: Sequence[bytes]) -> NDArray[np.float32]:
     """Return the embeddings of all fonts as (vector_count, font_count, dimension_count)."""
-    vector_count, dimension_count = EMBEDDING_SHAPE
-    matrix = np.empty((vector_count, len(stored_embeddings), dimension_count), np.float32)
-    for row_index, buffer in enumerate(stored_embeddings):
-        vectors = np.frombuffer(buffer, STORED_EMBEDDING_DTYPE)
-        matrix[:, row_index] = vectors.reshape(EMBEDDING_SHAPE)
-    return matrix
+    values = np.frombuffer(b"".join(stored_embeddings), STORED_EMBEDDING_DTYPE)
+    return np.ascontiguousarray(values.reshape(-1, *EMBEDDING_SHAPE).swapaxes(0, 1), np.float32)
 
 
 def _assign_family_indices(family_names: Sequence[str]) -> NDArray[np.int32]:
-    indices_by_name: dict[str, int] = {}
-    family_indices = [
-        indices_by_name.setdefault(normalize_name(name), len(indices_by_name))
-        for name in family_names
-    ]
-    return np.array(family_indices, np.int32)
+    indices_by_key: dict[str, int] = {}
+    indices_by_name = {
+        name: indices_by_key.setdefault(normalize_name(name), len(indices_by_key))
+        for name in dict.fromkeys(family_names)
+    }
+    return np.array([indices_by_name[name] for name in family_names], np.int32)
 
 
 def _load_search_index(revision_token: UUID | None, model_version: str) -> SearchIndex:
     if stale_font_count := count_stale_fonts(model_version):
         raise StaleIndexError(stale_font_count, model_version)
-    query = select(
-        Font.id,
-        Font.family_name,
-        Font.license,
-        Font.precedence,
-        Font.weight,
-        Font.content_hash,
-        Font.axis_values,
-        Font.embeddings,
-    ).where(Font.model_version == model_version)
-    # Iterating with `yield_per` keeps the driver from buffering the whole table as text.
-    result = db.session.execute(query.execution_options(yield_per=FETCH_BATCH_SIZE))
-    # A fixed order makes ties between fonts break the same way in every process.
-    rows = sorted(result, key=lambda row: row.id)
-
+    columns = _fetch_columns(model_version)
+    files = list(zip(columns["content_hash"], columns["axis_values_json"], strict=True))
     font_index = FontIndex(
-        embeddings=_stack_embeddings([row.embeddings for row in rows]),
-        family_indices=_assign_family_indices([row.family_name for row in rows]),
-        precedences=np.array([row.precedence for row in rows], np.int32),
-        weights=np.array([row.weight for row in rows], np.int16),
-        sources=_LazyFontSources(
-            get_settings().font_directory, [(row.content_hash, row.axis_values) for row in rows]
-        ),
+        embeddings=_stack_embeddings(columns["embeddings"]),
+        family_indices=_assign_family_indices(columns["family_name"]),
+        precedences=np.array(columns["precedence"], np.int32),
+        weights=np.array(columns["weight"], np.int16),
+        sources=_LazyFontSources(get_settings().font_directory, files),
     )
-    row_licenses = np.array([row.license for row in rows], np.str_)
     eligible_rows = {
-        category: np.isin(row_licenses, licenses)
+        category: np.array([license in licenses for license in columns["license"]], np.bool_)
         for category, licenses in LICENSES_BY_CATEGORY.items()
     }
-    return SearchIndex(revision_token, font_index, [row.id for row in rows], eligible_rows)
+    return SearchIndex(revision_token, font_index, columns["id"], eligible_rows)
 
 
 _cache_lock = Lock()

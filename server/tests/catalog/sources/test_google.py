@@ -50,6 +50,14 @@ def test_tag_file_adds_style_tags(tmp_path, tag_line, expected_tags):
     assert entry.family.style_tags == expected_tags
 
 
+def test_latin_subset_verifies_the_letters(tmp_path):
+    write_google_family(tmp_path, "Example", extra_metadata='subsets: "latin"')
+
+    [entry] = list_google_fonts(tmp_path).entries
+
+    assert entry.family.has_verified_letters
+
+
 def test_skips_barcode_family(tmp_path):
     write_google_family(tmp_path, "Example")
     write_google_tags(tmp_path, "Example,,/Special use/Barcode,100")

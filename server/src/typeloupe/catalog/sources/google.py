@@ -60,6 +60,8 @@ def _create_family(metadata: FamilyProto, scores: TagScores) -> Family:
         source_url=f"https://fonts.google.com/{specimen_path}/{quote_plus(metadata.name)}",
         origin=Origin.GOOGLE,
         style_tags=select_style_tags(metadata, scores),
+        # The Playwrite families list no Latin subset, but Google has tagged their letters.
+        has_verified_letters="latin" in metadata.subsets or bool(scores),
         is_latin_first=metadata.primary_script in ("", "Latn"),
         release_date=_parse_release_date(metadata.date_added),
     )

@@ -38,7 +38,7 @@ def _find_cell_errors(manifest_path: Path, row: TableRow) -> dict[str, str]:
     return errors
 
 
-def _create_family(cells: dict[str, str]) -> Family:
+def _create_family(cells: dict[str, str], has_verified_letters: bool) -> Family:
     style_tags = {tag.strip() for tag in re.split("[,;|]", cells.get("style_tags", "").lower())}
     return Family(
         name=cells["name"],
@@ -47,6 +47,7 @@ def _create_family(cells: dict[str, str]) -> Family:
         source_url=cells["source_url"],
         origin=Origin.MANIFEST,
         style_tags=tuple(sorted(style_tags - {""})),
+        has_verified_letters=has_verified_letters,
     )
 
 
@@ -57,7 +58,9 @@ def _rename_style(face: Face, style_name: str | None) -> Face:
     return replace(face, default_style=style)
 
 
-def list_manifest_fonts(manifest_path: Path, encoding: str = DEFAULT_ENCODING) -> FontListing:
+def list_manifest_fonts(
+    manifest_path: Path, encoding: str = DEFAULT_ENCODING, *, has_verified_letters: bool = False
+) -> FontListing:
     """List the styles of every valid row, and an error for every invalid cell."""
     listing = FontListing()
     rows = read_table(manifest_path, encoding, REQUIRED_COLUMNS)
@@ -70,7 +73,7 @@ def list_manifest_fonts(manifest_path: Path, encoding: str = DEFAULT_ENCODING) -
                 for column, message in cell_errors.items()
             ]
             continue
-        family = _create_family(row.cells)
+        family = _create_family(row.cells, has_verified_letters)
         font_path = _resolve_font_path(manifest_path, row.cells["file"])
         label = f"row {row.number}, column file: {font_path}"
         with listing.skip_unusable(label):
