@@ -43,7 +43,14 @@ def test_view_exception_is_logged_without_its_message(client, font, monkeypatch,
     assert USER_TEXT not in caplog.text
 
 
-def test_query_string_in_a_library_message_is_redacted(caplog):
-    logging.getLogger("gunicorn.error").error("Bad request /preview?text=Top %s", USER_TEXT)
+@pytest.mark.parametrize(
+    ("prefix", "request_data"),
+    [
+        ("Error handling request GET /preview?", f"text=Top {USER_TEXT}"),
+        ("Invalid request from ip=127.0.0.1: ", f"Invalid HTTP Version: '{USER_TEXT} HTTP/1.1'"),
+    ],
+)
+def test_request_data_in_a_gunicorn_message_is_redacted(caplog, prefix, request_data):
+    logging.getLogger("gunicorn.error").error("%s%s", prefix, request_data)
 
-    assert caplog.text.endswith("Bad request /preview?[redacted]\n")
+    assert caplog.text.endswith(f"{prefix}[redacted]\n")

@@ -4,14 +4,15 @@ import logging
 import re
 import traceback
 
-QUERY_STRING_PATTERN = re.compile(r"\?\S.*")
+# A query string, or the bytes that Gunicorn quotes from a malformed request.
+REQUEST_DATA_PATTERN = re.compile(r"(\?|Invalid request from ip=\S* )\S.*")
 
 
 class RedactingFormatter(logging.Formatter):
-    """Omits query strings and exception messages, in which libraries quote their input."""
+    """Omits request data and exception messages, in which libraries quote their input."""
 
     def format(self, record: logging.LogRecord) -> str:
-        message = QUERY_STRING_PATTERN.sub("?[redacted]", record.getMessage())
+        message = REQUEST_DATA_PATTERN.sub(r"\1[redacted]", record.getMessage())
         line = f"{self.formatTime(record)} {record.levelname} {record.name}: {message}"
         error = record.exc_info[1] if record.exc_info else None
         return f"{line}\n{_format_trace(error)}" if error else line

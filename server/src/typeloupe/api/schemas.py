@@ -26,7 +26,7 @@ class ApiModel(BaseModel):
 
     @classmethod
     @cache
-    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
         # flask-openapi asks for the schema on every request, and building it takes milliseconds.
         return super().model_json_schema(*args, **kwargs)
 
