@@ -13,7 +13,7 @@ from typeloupe.catalog.models import STORED_EMBEDDING_DTYPE, Font
 from typeloupe.catalog.sources.manifest import list_manifest_fonts
 from typeloupe.catalog.storage import store_face
 from typeloupe.database import db
-from typeloupe.recognition.types import EMBEDDING_SHAPE
+from typeloupe.recognition.types import EMBEDDING_SHAPE, LETTERFORM_SHAPE
 from typeloupe.settings import REPOSITORY_DIRECTORY, get_settings
 
 
@@ -38,6 +38,7 @@ def add_font(package="lobster", **columns):
         "model_version": "test",
         "letterform_tags": [],
         "embeddings": np.zeros(EMBEDDING_SHAPE, STORED_EMBEDDING_DTYPE).tobytes(),
+        "letterforms": np.zeros(LETTERFORM_SHAPE, np.uint8).tobytes(),
     }
     font = Font(**default_columns | columns)
     db.session.add(font)

@@ -57,9 +57,11 @@ def upgrade() -> None:
         sa.Column("model_version", sa.Text(), nullable=False),
         sa.Column("letterform_tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("embeddings", sa.LargeBinary(), nullable=False),
+        sa.Column("letterforms", sa.LargeBinary(), nullable=False),
         sa.CheckConstraint("source_url ~* '^https?://'", name=op.f("ck_fonts_source_url_scheme")),
         sa.CheckConstraint("weight BETWEEN 1 AND 1000", name=op.f("ck_fonts_weight_range")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_fonts")),
+        postgresql_with={"toast_tuple_target": 8160},
     )
     op.create_index(op.f("ix_fonts_content_hash"), "fonts", ["content_hash"], unique=False)
     op.create_index(op.f("ix_fonts_license"), "fonts", ["license"], unique=False)

@@ -2,12 +2,13 @@ import numpy as np
 import pytest
 
 from tests.font_factory import add_font
+from typeloupe.catalog import search_index
 from typeloupe.catalog.errors import StaleIndexError
 from typeloupe.catalog.licenses import Category, License
 from typeloupe.catalog.models import STORED_EMBEDDING_DTYPE
 from typeloupe.catalog.search_index import get_search_index
 from typeloupe.catalog.services import get_font_source
-from typeloupe.recognition.types import EMBEDDING_SHAPE
+from typeloupe.recognition.types import EMBEDDING_SHAPE, LETTERFORM_SHAPE
 
 pytestmark = pytest.mark.usefixtures("app_context")
 
@@ -19,20 +20,33 @@ def test_empty_catalog_gives_index_without_rows():
     assert index.font_index.embeddings.shape == (EMBEDDING_SHAPE[0], 0, EMBEDDING_SHAPE[1])
 
 
-def test_row_holds_the_data_of_its_font():
-    embeddings = np.random.default_rng(0).normal(size=EMBEDDING_SHAPE)
-    stored_embeddings = embeddings.astype(STORED_EMBEDDING_DTYPE).tobytes()
-    font = add_font(
-        weight=700, precedence=5, axis_values={"wght": 700}, embeddings=stored_embeddings
-    )
+def test_row_holds_the_source_and_precedence_of_its_font():
+    font = add_font(precedence=5, axis_values={"wght": 700})
     add_font("lato", family_name="Another")
 
     index = get_search_index("test")
 
     row = index.font_ids.index(font.id)
     assert index.font_index.sources[row] == get_font_source(font)
-    assert (index.font_index.weights[row], index.font_index.precedences[row]) == (700, 5)
-    np.testing.assert_allclose(index.font_index.embeddings[:, row], embeddings, atol=0.002)
+    assert index.font_index.precedences[row] == 5
+
+
+def test_matrices_follow_the_font_ids_across_batches(monkeypatch):
+    monkeypatch.setattr(search_index, "FETCH_BATCH_SIZE", 2)
+    generator = np.random.default_rng(0)
+    embeddings = generator.normal(size=(3, *EMBEDDING_SHAPE)).astype(STORED_EMBEDDING_DTYPE)
+    letterforms = generator.integers(256, size=(3, *LETTERFORM_SHAPE), dtype=np.uint8)
+    for row in (2, 0, 1):
+        add_font(
+            id=f"f_{row}",
+            embeddings=embeddings[row].tobytes(),
+            letterforms=letterforms[row].tobytes(),
+        )
+
+    font_index = get_search_index("test").font_index
+
+    np.testing.assert_array_equal(font_index.embeddings, embeddings.swapaxes(0, 1))
+    np.testing.assert_array_equal(font_index.letterforms, letterforms.swapaxes(0, 1))
 
 
 def test_styles_of_one_family_share_a_family_index():

@@ -33,6 +33,8 @@ class Font(Base):
     __table_args__ = (
         CheckConstraint("weight BETWEEN 1 AND 1000", name="weight_range"),
         CheckConstraint("source_url ~* '^https?://'", name="source_url_scheme"),
+        # Keeps the 2.5 kB rows whole, so that loading the index needs no TOAST lookup per font.
+        {"postgresql_with": {"toast_tuple_target": 8160}},
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)
@@ -53,6 +55,7 @@ class Font(Base):
     model_version: Mapped[str] = mapped_column(index=True)
     letterform_tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
     embeddings: Mapped[bytes] = mapped_column(deferred=True)
+    letterforms: Mapped[bytes] = mapped_column(deferred=True)
 
     @property
     def style_tags(self) -> list[str]:
@@ -67,6 +70,7 @@ class Font(Base):
         self.model_version = model_version
         self.letterform_tags = list(descriptor.style_tags)
         self.embeddings = descriptor.embeddings.astype(STORED_EMBEDDING_DTYPE).tobytes()
+        self.letterforms = descriptor.letterforms.tobytes()
 
 
 class CatalogRevision(Base):

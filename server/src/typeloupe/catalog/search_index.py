@@ -1,16 +1,17 @@
 """The in-memory copy of the catalog that each process searches."""
 
 import json
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from threading import Lock
-from typing import Any, overload
+from typing import Any, TypeVar, overload
 from uuid import UUID
 
 import numpy as np
-from numpy.typing import NDArray
-from sqlalchemy import Text, select
+from numpy.typing import DTypeLike, NDArray
+from sqlalchemy import SQLColumnExpression, Text, select
 
 from typeloupe.catalog.errors import StaleIndexError
 from typeloupe.catalog.licenses import LICENSES_BY_CATEGORY, Category
@@ -19,11 +20,13 @@ from typeloupe.catalog.names import normalize_name
 from typeloupe.catalog.services import count_stale_fonts
 from typeloupe.catalog.storage import get_stored_source
 from typeloupe.database import db
-from typeloupe.recognition.types import EMBEDDING_SHAPE, FontIndex
+from typeloupe.recognition.types import EMBEDDING_SHAPE, LETTERFORM_SHAPE, FontIndex
 from typeloupe.rendering.fonts import FontSource
 from typeloupe.settings import get_settings
 
 FETCH_BATCH_SIZE = 2000
+
+T = TypeVar("T")
 
 
 @dataclass(frozen=True)
@@ -39,10 +42,11 @@ class _LazyFontSources(Sequence[FontSource]):
     """Builds a `FontSource` only for the few rows that a match looks at."""
 
     font_directory: Path
-    files: Sequence[tuple[str, str]]  # content hash, and axis values as JSON
+    content_hashes: Sequence[str]
+    axis_values_json: Sequence[str]
 
     def __len__(self) -> int:
-        return len(self.files)
+        return len(self.content_hashes)
 
     @overload
     def __getitem__(self, index: int) -> FontSource: ...
@@ -50,41 +54,38 @@ class _LazyFontSources(Sequence[FontSource]):
     def __getitem__(self, index: slice) -> Sequence[FontSource]: ...
     def __getitem__(self, index: int | slice) -> FontSource | Sequence[FontSource]:
         if isinstance(index, slice):
-            return _LazyFontSources(self.font_directory, self.files[index])
-        content_hash, axis_values_json = self.files[index]
-        return get_stored_source(self.font_directory, content_hash, json.loads(axis_values_json))
+            return [self[row_index] for row_index in range(len(self))[index]]
+        axis_values = json.loads(self.axis_values_json[index])
+        return get_stored_source(self.font_directory, self.content_hashes[index], axis_values)
 
 
-def _fetch_columns(model_version: str) -> dict[str, list[Any]]:
-    """Return the values of all fonts by column name."""
-    query = (
-        select(
-            Font.id,
-            Font.family_name,
-            Font.license,
-            Font.precedence,
-            Font.weight,
-            Font.content_hash,
-            Font.axis_values.cast(Text).label("axis_values_json"),
-            Font.embeddings,
-        )
-        .where(Font.model_version == model_version)
-        # A fixed order makes ties between fonts break the same way in every process.
-        .order_by(Font.id)
-        # Batches keep the driver from buffering the whole table as text.
-        .execution_options(yield_per=FETCH_BATCH_SIZE)
-    )
-    columns: dict[str, list[Any]] = {column.name: [] for column in query.selected_columns}
-    for rows in db.session.connection().execute(query).partitions():
-        for column, values in zip(columns.values(), zip(*rows, strict=True), strict=True):
-            column += values
-    return columns
+@contextmanager
+def _open_snapshot() -> Iterator[None]:
+    """Make all queries in the block see the same fonts, even while an import commits."""
+    db.session.commit()
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    try:
+        yield
+    finally:
+        db.session.rollback()
 
 
-def _stack_embeddings(stored_embeddings: Sequence[bytes]) -> NDArray[np.float32]:
-    """Return the embeddings of all fonts as (vector_count, font_count, dimension_count)."""
-    values = np.frombuffer(b"".join(stored_embeddings), STORED_EMBEDDING_DTYPE)
-    return np.ascontiguousarray(values.reshape(-1, *EMBEDDING_SHAPE).swapaxes(0, 1), np.float32)
+def _fetch_column(column: SQLColumnExpression[T]) -> Sequence[T]:
+    return db.session.connection().scalars(select(column).order_by(Font.id)).all()
+
+
+def _fetch_matrix(
+    column: SQLColumnExpression[bytes], stored_dtype: DTypeLike, output: NDArray[Any]
+) -> None:
+    """Fill `output`, which is (vector_count, font_count, dimension_count), one batch at a time."""
+    vector_count, _, dimension_count = output.shape
+    query = select(column).order_by(Font.id).execution_options(yield_per=FETCH_BATCH_SIZE)
+    start_row = 0
+    for buffers in db.session.connection().scalars(query).partitions():
+        values = np.frombuffer(b"".join(buffers), stored_dtype)
+        batch = values.reshape(len(buffers), vector_count, dimension_count)
+        output[:, start_row : start_row + len(buffers)] = batch.swapaxes(0, 1)
+        start_row += len(buffers)
 
 
 def _assign_family_indices(family_names: Sequence[str]) -> NDArray[np.int32]:
@@ -96,23 +97,35 @@ def _assign_family_indices(family_names: Sequence[str]) -> NDArray[np.int32]:
     return np.array([indices_by_name[name] for name in family_names], np.int32)
 
 
+def _load_font_index(font_count: int) -> FontIndex:
+    embeddings = np.empty((EMBEDDING_SHAPE[0], font_count, EMBEDDING_SHAPE[1]), np.float32)
+    letterforms = np.empty((LETTERFORM_SHAPE[0], font_count, LETTERFORM_SHAPE[1]), np.uint8)
+    _fetch_matrix(Font.embeddings, STORED_EMBEDDING_DTYPE, embeddings)
+    _fetch_matrix(Font.letterforms, np.uint8, letterforms)
+    return FontIndex(
+        embeddings=embeddings,
+        letterforms=letterforms,
+        family_indices=_assign_family_indices(_fetch_column(Font.family_name)),
+        precedences=np.array(_fetch_column(Font.precedence), np.int32),
+        sources=_LazyFontSources(
+            get_settings().font_directory,
+            _fetch_column(Font.content_hash),
+            _fetch_column(Font.axis_values.cast(Text)),
+        ),
+    )
+
+
+@_open_snapshot()
 def _load_search_index(revision_token: UUID | None, model_version: str) -> SearchIndex:
     if stale_font_count := count_stale_fonts(model_version):
         raise StaleIndexError(stale_font_count, model_version)
-    columns = _fetch_columns(model_version)
-    files = list(zip(columns["content_hash"], columns["axis_values_json"], strict=True))
-    font_index = FontIndex(
-        embeddings=_stack_embeddings(columns["embeddings"]),
-        family_indices=_assign_family_indices(columns["family_name"]),
-        precedences=np.array(columns["precedence"], np.int32),
-        weights=np.array(columns["weight"], np.int16),
-        sources=_LazyFontSources(get_settings().font_directory, files),
-    )
+    font_ids = _fetch_column(Font.id)
+    row_licenses = _fetch_column(Font.license)
     eligible_rows = {
-        category: np.array([license in licenses for license in columns["license"]], np.bool_)
+        category: np.array([license in licenses for license in row_licenses], np.bool_)
         for category, licenses in LICENSES_BY_CATEGORY.items()
     }
-    return SearchIndex(revision_token, font_index, columns["id"], eligible_rows)
+    return SearchIndex(revision_token, _load_font_index(len(font_ids)), font_ids, eligible_rows)
 
 
 _cache_lock = Lock()
