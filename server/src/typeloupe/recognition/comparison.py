@@ -2,15 +2,12 @@
 
 from collections.abc import Iterable
 
-from typeloupe.recognition.evidence import RESIDUAL_FLOOR, Evidence
+from typeloupe.recognition.evidence import Evidence
 from typeloupe.recognition.fitting.fitter import LineFitter
 from typeloupe.recognition.fitting.variants import find_best_variant
-from typeloupe.recognition.reading import Reading
 from typeloupe.recognition.retrieval import Candidate
 from typeloupe.recognition.scoring import Scorer
-from typeloupe.recognition.spelling import choose_spelling
 from typeloupe.recognition.types import FontIndex
-from typeloupe.rendering.fonts import FontSource
 
 FINALIST_COUNT = 5
 FINALIST_MARGIN = 5.0  # in log odds, below the best coarse fit
@@ -18,62 +15,50 @@ TIE_MARGIN = 0.01
 
 
 class CandidateComparison:
-    """Compares fonts with one line.
-
-    `nearest` are the best candidates of the whole catalog. They alone decide the spelling and
-    the threshold for finalists, so a font gets the same score in every category.
-    """
-
-    def __init__(
-        self, fitter: LineFitter, scorer: Scorer, font_index: FontIndex, nearest: list[Candidate]
-    ) -> None:
+    def __init__(self, fitter: LineFitter, scorer: Scorer, font_index: FontIndex) -> None:
         self._fitter = fitter
         self._scorer = scorer
-        self._font_index = font_index
-        self._nearest = nearest
+        self._sources = font_index.sources
 
-    def choose_text(self, reading: Reading, typed_text: str | None) -> str:
-        ranking = self._compare_coarsely(self._nearest, reading.text)
-        if not ranking:
-            return reading.text
-        source = self._get_source(ranking[0].candidate)
-
-        def measure_residual(text: str) -> float:
-            fit = self._fitter.fit_text(source, text)
-            return RESIDUAL_FLOOR + (fit.residual if fit else 1)
-
-        return choose_spelling(reading, typed_text, measure_residual)
-
-    def rank_candidates(self, candidates: list[Candidate], text: str) -> list[Evidence]:
-        """Return the evidence for each candidate that can draw `text`, best first."""
-        threshold = self._find_finalist_threshold(text)
+    def compare_coarsely(self, candidates: list[Candidate]) -> list[Evidence]:
+        """Return the evidence for each candidate that can draw its text, best first."""
         return _sort_evidence(
-            self._examine_finalist(evidence, text) if evidence.log_odds > threshold else evidence
-            for evidence in self._compare_coarsely(candidates, text)
-        )
-
-    def _get_source(self, candidate: Candidate) -> FontSource:
-        return self._font_index.sources[candidate.row_indices[0]]
-
-    def _compare_coarsely(self, candidates: list[Candidate], text: str) -> list[Evidence]:
-        return _sort_evidence(
-            self._scorer.weigh_evidence(candidate, (fit,), text)
+            self._scorer.weigh_evidence(candidate, (fit,))
             for candidate in candidates
-            if (fit := self._fitter.fit_text(self._get_source(candidate), text))
+            if (
+                fit := self._fitter.fit_text(
+                    self._sources[candidate.row_indices[0]], candidate.text
+                )
+            )
         )
 
-    def _find_finalist_threshold(self, text: str) -> float:
-        leaders = self._compare_coarsely(self._nearest, text)[:FINALIST_COUNT]
-        if not leaders:
-            return 0
-        return max(leaders[-1].log_odds - TIE_MARGIN, leaders[0].log_odds - FINALIST_MARGIN)
+    def compare_fully(
+        self, candidates: list[Candidate], nearest: list[Candidate]
+    ) -> list[Evidence]:
+        """Return the evidence for `candidates`, best first.
 
-    def _examine_finalist(self, evidence: Evidence, text: str) -> Evidence:
-        source = self._get_source(evidence.candidate)
-        coarse_fit = find_best_variant(self._fitter, source, text, evidence.fits[0])
+        `nearest` are the best candidates of the whole catalog. They alone set the threshold for
+        finalists, so that a font is examined, and scored, alike in every category.
+        """
+        leaders = self.compare_coarsely(nearest)[:FINALIST_COUNT]
+        threshold = (
+            max(leaders[-1].log_odds - TIE_MARGIN, leaders[0].log_odds - FINALIST_MARGIN)
+            if leaders
+            else 0
+        )
+        return _sort_evidence(
+            self._examine_finalist(evidence) if evidence.log_odds > threshold else evidence
+            for evidence in self.compare_coarsely(candidates)
+        )
+
+    def _examine_finalist(self, evidence: Evidence) -> Evidence:
+        candidate = evidence.candidate
+        source = self._sources[candidate.row_indices[0]]
+        coarse_fit = find_best_variant(self._fitter, source, candidate.text, evidence.fits[0])
         mask_fit = self._fitter.refine_on_mask(coarse_fit)
-        fits = (coarse_fit, mask_fit, self._fitter.refine_on_matte(mask_fit))
-        return self._scorer.weigh_evidence(evidence.candidate, fits, text)
+        return self._scorer.weigh_evidence(
+            candidate, (coarse_fit, mask_fit, self._fitter.refine_on_matte(mask_fit))
+        )
 
 
 def _sort_evidence(evidence: Iterable[Evidence]) -> list[Evidence]:

@@ -6,7 +6,7 @@ from statistics import median
 
 import numpy as np
 
-from typeloupe.recognition.fitting.parameters import derive_fit_parameters, measure_extra_gaps
+from typeloupe.recognition.fitting.parameters import derive_fit_parameters, measure_letter_gaps
 from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.retrieval import Candidate
 
@@ -23,15 +23,18 @@ class Evidence:
     log_odds: float  # that this is the crop's font, against a font outside the catalog
 
 
-def compute_features(similarity: float, fits: tuple[GlyphFit, ...], text: str) -> list[float]:
+def compute_features(candidate: Candidate, fits: tuple[GlyphFit, ...]) -> list[float]:
     """Return two values that describe the crop, then values that grow as the match gets worse."""
     shape_fit = fits[:2][-1]
-    parameters = derive_fit_parameters(shape_fit, text)
-    gap_deviations = np.abs(measure_extra_gaps(shape_fit, text) - parameters.letter_spacing_em)
+    parameters = derive_fit_parameters(shape_fit, candidate.text)
+    gap_deviations = np.abs(
+        measure_letter_gaps(shape_fit, candidate.text) - parameters.letter_spacing_em
+    )
     features = [
         math.log(min(len(shape_fit.line.glyph_ids), 24)),
         math.log(fits[-1].blur_px),
-        -similarity,
+        -candidate.similarity,
+        candidate.letterform_cost,
         math.log(0.003 + np.minimum(gap_deviations, 0.08).mean()),
         math.log(0.02 + abs(parameters.letter_spacing_em)),
         math.log(0.05 + abs(math.log(max(parameters.width_scale, 0.1)))),

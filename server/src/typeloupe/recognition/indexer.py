@@ -9,15 +9,19 @@ import numpy as np
 from numpy.typing import NDArray
 from rapidfuzz.distance import LCSseq
 
+from typeloupe.recognition.letterforms.encoding import (
+    BASIS_PATH,
+    encode_letterforms,
+    has_latin_letters,
+)
+from typeloupe.recognition.letterforms.extraction import measure_font
 from typeloupe.recognition.model_format import (
     STRIP_HEIGHT_PX,
     STYLE_TAGS,
     TEXT_HEIGHT_PX,
     WIDTH_MULTIPLE_PX,
-    Content,
 )
 from typeloupe.recognition.models import StripModel, apply_sigmoid, get_model_path
-from typeloupe.recognition.reading import TextReader
 from typeloupe.recognition.types import FontDescriptor
 from typeloupe.rendering.fonts import FontSource, load_font
 from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
@@ -25,9 +29,8 @@ from typeloupe.rendering.shaping import shape_text
 
 # The frequent and the distinctive characters of each class. An import's time grows with them.
 SPECIMEN_TEXTS = ("hamburg festly ocki", "GRAMS QUEKT", "137425")
-LEGIBILITY_TEXTS = ("end", "Hamburg style", "GRAND HOUSE")
-MIN_LEGIBLE_SHARE = 0.4
-MIN_LEGIBLE_COUNT = 3
+LEGIBILITY_TEXTS = ("redesigned", "GUARDSCLUB")
+MIN_LEGIBLE_SHARE = 0.5
 MARGIN_PX = 4
 MAX_TEXT_WIDTH_PX = 1200
 MIN_TAG_PROBABILITY = 0.5
@@ -36,7 +39,11 @@ MIN_TAG_PROBABILITY = 0.5
 @cache
 def get_model_version() -> str:
     """Return a value that changes whenever stored embeddings stop being comparable."""
-    content = get_model_path("embedder").read_bytes() + "".join(SPECIMEN_TEXTS).encode()
+    content = (
+        get_model_path("embedder").read_bytes()
+        + BASIS_PATH.read_bytes()
+        + "".join(SPECIMEN_TEXTS).encode()
+    )
     return hashlib.sha256(content).hexdigest()[:12]
 
 
@@ -52,19 +59,22 @@ class FontIndexer:
         embeddings, tag_logits = map(np.stack, zip(*outputs, strict=True))
         tag_probabilities = apply_sigmoid(tag_logits[:2]).mean(axis=0)
         tags = zip(STYLE_TAGS, tag_probabilities, strict=True)
+        measurements, advances = measure_font(source)
         return FontDescriptor(
             embeddings=embeddings,
+            letterforms=encode_letterforms(measurements, advances),
             style_tags=tuple(
                 tag for tag, probability in tags if probability >= MIN_TAG_PROBABILITY
             ),
-            draws_latin_letters=any(self._is_legible(source, text) for text in LEGIBILITY_TEXTS),
+            # The quick test passes most fonts; outlined and ornate ones need the reader.
+            draws_latin_letters=has_latin_letters(measurements)
+            or any(self._is_legible(source, text) for text in LEGIBILITY_TEXTS),
         )
 
     def _is_legible(self, source: FontSource, text: str) -> bool:
         reading = self._reader.read_strip(*_render_strip(source, text))
-        legible_count = LCSseq.similarity(reading.text.lower(), text.lower())
-        required_count = max(MIN_LEGIBLE_COUNT, MIN_LEGIBLE_SHARE * len(text))
-        return reading.content == Content.LATIN and legible_count >= required_count
+        legible_share = LCSseq.normalized_similarity(reading.text.lower(), text.lower())
+        return legible_share >= MIN_LEGIBLE_SHARE
 
 
 def _render_strip(source: FontSource, text: str) -> tuple[NDArray[np.uint8], NDArray[np.float32]]:

@@ -6,9 +6,11 @@ import numpy as np
 import onnxruntime
 from numpy.typing import NDArray
 
+WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
+
 
 def get_model_path(name: str) -> Path:
-    return Path(__file__).parent / "weights" / f"{name}.onnx"
+    return WEIGHTS_DIRECTORY / f"{name}.onnx"
 
 
 def create_session(name: str) -> onnxruntime.InferenceSession:

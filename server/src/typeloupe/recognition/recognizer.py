@@ -7,6 +7,7 @@ from contextlib import contextmanager
 import numpy as np
 from numpy.typing import NDArray
 
+from typeloupe.recognition.alignment import LineAlignment
 from typeloupe.recognition.comparison import CandidateComparison
 from typeloupe.recognition.evidence import Evidence
 from typeloupe.recognition.fitting.fitter import LineFitter
@@ -17,7 +18,7 @@ from typeloupe.recognition.model_format import Content
 from typeloupe.recognition.models import StripModel
 from typeloupe.recognition.overlay import draw_overlay
 from typeloupe.recognition.reading import TextReader
-from typeloupe.recognition.retrieval import FontSearch
+from typeloupe.recognition.retrieval import compute_similarities
 from typeloupe.recognition.runtime import prepare_runtime
 from typeloupe.recognition.scoring import Scorer, convert_to_score
 from typeloupe.recognition.segmentation import LineSegmenter
@@ -25,8 +26,7 @@ from typeloupe.recognition.types import FontIndex, FontMatch, NoLatinGlyphsError
 from typeloupe.rendering.fonts import FontSource
 
 MAX_MATCH_COUNT = 31
-CANDIDATE_FAMILY_COUNT = 33
-NEAREST_FAMILY_COUNT = 10
+NEAREST_CANDIDATE_COUNT = 10
 MAX_FITTED_RESIDUAL = 0.4  # the parameters of a worse fit mean nothing
 
 
@@ -52,7 +52,7 @@ class FontRecognizer:
         )
         with _time_stage("group", durations_ms):
             groups = group_fonts(ranking, font_index)[:MAX_MATCH_COUNT]
-            matches = [_create_match(group, text) for group in groups]
+            matches = [_create_match(group) for group in groups]
         return Recognition(text, matches, durations_ms)
 
     def rank_candidates(
@@ -75,18 +75,23 @@ class FontRecognizer:
         if reading.content == Content.NO_TEXT or not reading.text:
             return "", []
 
-        with _time_stage("retrieve", durations_ms):
+        with _time_stage("embed", durations_ms):
             embedding, _ = self._embedder.compute_outputs(line.image, line.mask)
-            search = FontSearch(font_index, embedding, reading.text)
-            nearest = search.select_candidates(np.ones_like(eligible_rows), NEAREST_FAMILY_COUNT)
-            candidates = search.select_candidates(eligible_rows, CANDIDATE_FAMILY_COUNT)
-        with _time_stage("spell", durations_ms):
-            comparison = CandidateComparison(
-                LineFitter(image, line), self._scorer, font_index, nearest
+            similarities = compute_similarities(font_index, embedding, reading.text)
+        with _time_stage("search", durations_ms):
+            fitter = LineFitter(image, line)
+            search = LineAlignment(fitter, font_index, similarities).create_search(
+                reading, typed_text
             )
-            text = comparison.choose_text(reading, typed_text)
+            if search is None:
+                return reading.text, []
+            candidates = search.select_candidates(eligible_rows)
         with _time_stage("compare", durations_ms):
-            return text, comparison.rank_candidates(candidates, text)
+            nearest = search.nearest_candidates[:NEAREST_CANDIDATE_COUNT]
+            ranking = CandidateComparison(fitter, self._scorer, font_index).compare_fully(
+                candidates, nearest
+            )
+        return (ranking[0].candidate if ranking else nearest[0]).text, ranking
 
     def render_overlay(
         self, image: NDArray[np.uint8], source: FontSource, text: str
@@ -103,9 +108,9 @@ class FontRecognizer:
         return draw_overlay(fit, line.frame, image.shape[:2])
 
 
-def _create_match(group: FontGroup, text: str) -> FontMatch:
+def _create_match(group: FontGroup) -> FontMatch:
     leader, *equivalents = group.row_indices
-    fit = group.evidence.fits[:2][-1]
+    fit, text = group.evidence.fits[:2][-1], group.evidence.candidate.text
     return FontMatch(
         row_index=leader,
         score=convert_to_score(group.evidence.log_odds),

@@ -7,6 +7,9 @@ from threadpoolctl import threadpool_limits
 from typeloupe.recognition.fitting.chain_search import search_glyph_chain
 from typeloupe.recognition.fitting.coverage_statistics import measure_coverage
 from typeloupe.recognition.fitting.moments import accumulate_moments
+from typeloupe.recognition.letterforms.encoding import SHAPE_SIZE, scan_shapes
+from typeloupe.recognition.letterforms.measurement import measure_glyphs
+from typeloupe.recognition.types import LETTERFORM_SHAPE
 
 
 def prepare_runtime() -> None:
@@ -18,4 +21,6 @@ def prepare_runtime() -> None:
     coverage = np.ones((4, 4), dtype=np.float32)
     measure_coverage(coverage)
     search_glyph_chain(coverage, np.array([0, 4]), np.array([0]), coverage)
+    measure_glyphs(coverage, np.zeros((4, 4), dtype=np.int16), 1)
+    scan_shapes(np.zeros(LETTERFORM_SHAPE, dtype=np.uint8), np.zeros(SHAPE_SIZE, dtype=np.float32))
     accumulate_moments(coverage, coverage, np.zeros((1, 2)), np.array([[1, 3]] * 4))

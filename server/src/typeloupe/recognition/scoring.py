@@ -29,10 +29,8 @@ class Scorer:
         self._coarse_session = create_session("coarse_scorer")
         self._final_session = create_session("final_scorer")
 
-    def weigh_evidence(
-        self, candidate: Candidate, fits: tuple[GlyphFit, ...], text: str
-    ) -> Evidence:
-        features = compute_features(candidate.similarity, fits, text)
+    def weigh_evidence(self, candidate: Candidate, fits: tuple[GlyphFit, ...]) -> Evidence:
+        features = compute_features(candidate, fits)
         session = self._coarse_session if len(fits) == 1 else self._final_session
         (log_odds,) = session.run(None, {"features": np.array([features], dtype=np.float32)})
         return Evidence(candidate, fits, features, log_odds.item())

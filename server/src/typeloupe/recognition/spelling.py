@@ -1,67 +1,139 @@
-"""Stage 4: lets the fit choose among the spellings that the reader and the user propose."""
+"""Stage 4: corrects the text, by trying edits in the leading font and keeping those that fit."""
 
 import math
-from collections.abc import Callable
+from dataclasses import dataclass
 
+import numpy as np
+from numpy.typing import NDArray
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
 
-from typeloupe.recognition.reading import Reading
+from typeloupe.recognition.fitting.fitter import LineFitter
+from typeloupe.recognition.fitting.parameters import measure_all_gaps
+from typeloupe.recognition.fitting.refinement import GlyphFit
+from typeloupe.recognition.letter_case import LOWER_CASE
+from typeloupe.recognition.letterforms.encoding import restore_grids
+from typeloupe.recognition.letterforms.extraction import CHARACTERS
+from typeloupe.recognition.reading import CharacterOptions
+from typeloupe.rendering.fonts import UNITS_PER_EM, FontSource
 
 # Costs are negative log probabilities.
-RESIDUAL_COST = 14.0  # per unit of log residual
-TYPED_TEXT_BONUS = 1.0
-MAX_SUBSTITUTION_COUNT = 5
+RESIDUAL_COST = 20.0  # per unit of log residual
+RESIDUAL_FLOOR = 0.002
+GUESS_COST = 4.0  # of an edit that neither the reader nor the user proposed
+TYPED_TEXT_COST = -1.0
+MAX_OPTION_COST = 4.5
+MAX_OPTION_COUNT = 4
 MAX_TYPED_EDIT_COUNT = 6
+MAX_REPAIR_COUNT = 3
+GUESS_COUNT = 3
+OUTLIER_RATIO = 4.0  # of a misread glyph's error to the median glyph's
+MAX_RESPACED_RESIDUAL = 0.06
+SPACE_THRESHOLDS = (0.25, 0.7)  # in the font's spaces: no space below, certainly one above
 
 
-def choose_spelling(
-    reading: Reading, typed_text: str | None, measure_residual: Callable[[str], float]
-) -> str:
-    """Return the text that explains the line best. `measure_residual` fits one spelling."""
+@dataclass
+class Speller:
+    fitter: LineFitter
+    source: FontSource
+    letterforms: NDArray[np.uint8]  # of this font
+    text: str
+    fit: GlyphFit
 
-    def compute_cost(text: str) -> float:
-        return RESIDUAL_COST * math.log(measure_residual(text))
+    def correct_text(self, options: list[CharacterOptions], typed_text: str | None) -> None:
+        self._try_reader_options(options)
+        self._repair_outliers()
+        self._restore_spaces()
+        if typed_text and not typed_text.isspace():
+            self._try_typed_text(typed_text)
 
-    text = reading.text
-    for cost, index, character in list_substitutions(reading)[:MAX_SUBSTITUTION_COUNT]:
-        proposal = text[:index] + character + text[index + 1 :]
-        if compute_cost(proposal) + cost < compute_cost(text):
-            text = proposal
-    if not typed_text or not typed_text.strip():
-        return text
+    def _try_text(self, text: str, cost: float) -> bool:
+        """Adopt `text` if it improves the fit by more than `cost`."""
+        fit = self.fitter.fit_text(self.source, text)
+        if fit is None:
+            return False
+        ratio = (self.fit.residual + RESIDUAL_FLOOR) / (fit.residual + RESIDUAL_FLOOR)
+        is_better = RESIDUAL_COST * math.log(ratio) > cost
+        if is_better:
+            self.text, self.fit = text, fit
+        return is_better
 
-    # The typed text may have mistakes of its own, so each difference is also tried alone.
-    typed_line = splice_typed_text(text, " ".join(typed_text.split()))
-    for edit in Levenshtein.editops(text, typed_line).as_list()[:MAX_TYPED_EDIT_COUNT][::-1]:
-        operation, index, typed_index = edit
-        replacement = "" if operation == "delete" else typed_line[typed_index]
-        proposal = text[:index] + replacement + text[index + (operation != "insert") :]
-        if compute_cost(proposal) - TYPED_TEXT_BONUS < compute_cost(text):
-            text = proposal
-    return typed_line if compute_cost(typed_line) - TYPED_TEXT_BONUS < compute_cost(text) else text
+    def _try_reader_options(self, options: list[CharacterOptions]) -> None:
+        substitutions = sorted(
+            (max(0.5, math.log(max(probabilities.values()) / probability)), index, character)
+            for index, probabilities in enumerate(options)
+            for character, probability in list(probabilities.items())[1:]
+            if character != " "
+        )
+        for cost, index, character in substitutions[:MAX_OPTION_COUNT]:
+            if cost < MAX_OPTION_COST:
+                self._try_text(self.text[:index] + character + self.text[index + 1 :], cost)
 
+    def _repair_outliers(self) -> None:
+        """Replace a glyph that fits far worse than the rest by the font's nearest letter, or drop it."""
+        for _ in range(MAX_REPAIR_COUNT):
+            errors = self.fit.glyph_errors
+            if (
+                errors.max()
+                < OUTLIER_RATIO * np.median(errors) + 0.01 * self.fit.glyph_energies.mean()
+            ):
+                return
+            index = self.fit.line.character_indices[errors.argmax()]
+            guesses = [*self._guess_letters(index), ""]
+            proposals = [self.text[:index] + guess + self.text[index + 1 :] for guess in guesses]
+            if not self._try_text(min(proposals, key=self._measure_residual), GUESS_COST):
+                return
 
-def list_substitutions(reading: Reading) -> list[tuple[float, int, str]]:
-    """Return the cost, index and character of the reader's other options, cheapest first."""
-    return sorted(
-        (max(0.5, math.log(max(options.values()) / probability)), index, character)
-        for index, options in enumerate(reading.options)
-        for character, probability in options.items()
-        if character not in (reading.text[index], " ")
-    )
+    def _restore_spaces(self) -> None:
+        """Put spaces where a well-fitting font shows gaps; scripts hide them from the reader."""
+        if self.fit.residual > MAX_RESPACED_RESIDUAL or len(self.fit.line.glyph_ids) < 4:
+            return
+        font = self.fit.line.font
+        space_em = max(
+            0.1, font.get_glyph_h_advance(font.get_nominal_glyph(ord(" ")) or 0) / UNITS_PER_EM
+        )
+        gaps = measure_all_gaps(self.fit)
+        extra_spaces = (gaps - np.median(gaps)) / space_em
+        text = self.text
+        for index, extra_space in reversed(
+            list(zip(self.fit.line.character_indices[1:], extra_spaces, strict=True))
+        ):
+            if text[index - 1] == " " and 1 + extra_space < SPACE_THRESHOLDS[0]:
+                text = text[: index - 1] + text[index:]
+            elif text[index - 1 : index + 1].isalpha() and extra_space > SPACE_THRESHOLDS[1]:
+                text = text[:index] + " " + text[index:]
+        self._try_text(text, -GUESS_COST)
+
+    def _try_typed_text(self, typed_text: str) -> None:
+        """The typed text may have mistakes of its own, so each difference is also tried alone."""
+        typed_line = splice_typed_text(self.text, " ".join(typed_text.split()))
+        edits = Levenshtein.editops(self.text, typed_line).as_list()
+        for operation, index, typed_index in reversed(edits[:MAX_TYPED_EDIT_COUNT]):
+            replacement = "" if operation == "delete" else typed_line[typed_index]
+            self._try_text(
+                self.text[:index] + replacement + self.text[index + (operation != "insert") :],
+                TYPED_TEXT_COST,
+            )
+        self._try_text(typed_line, TYPED_TEXT_COST)
+
+    def _measure_residual(self, text: str) -> float:
+        fit = self.fitter.fit_text(self.source, text)
+        return fit.residual if fit else math.inf
+
+    def _guess_letters(self, index: int) -> list[str]:
+        letters = self.fitter.measure_letters(self.fit, self.text)
+        if index not in letters.text_indices:
+            return []
+        grid = letters.grids[letters.text_indices.index(index)]
+        nearest = np.argsort(np.linalg.norm(restore_grids(self.letterforms) - grid, axis=1))
+        return [CHARACTERS[character] for character in nearest[:GUESS_COUNT]]
 
 
 def splice_typed_text(read_text: str, typed_text: str) -> str:
     """Return the whole line, with `typed_text` in place of the part that it resembles most."""
-    if len(typed_text) >= len(read_text) - 1:
-        return typed_text
-    alignment = fuzz.partial_ratio_alignment(typed_text, read_text, processor=_fold_case)
-    if alignment is None:
+    alignment = fuzz.partial_ratio_alignment(
+        typed_text.translate(LOWER_CASE), read_text.translate(LOWER_CASE)
+    )
+    if alignment is None or len(typed_text) >= len(read_text) - 1:
         return typed_text
     return read_text[: alignment.dest_start] + typed_text + read_text[alignment.dest_end :]
-
-
-def _fold_case(text: str) -> str:
-    """Lower the case without changing the length, which `str.lower` does for İ."""
-    return "".join(character.lower()[0] for character in text)

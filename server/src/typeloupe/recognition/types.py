@@ -10,6 +10,8 @@ from typeloupe.rendering.fonts import FontSource
 
 # One unit vector each for small letters, capitals and digits.
 EMBEDDING_SHAPE = (3, 128)
+# One code for each ASCII letter and digit.
+LETTERFORM_SHAPE = (62, 23)
 
 
 class NoLatinGlyphsError(Exception):
@@ -19,6 +21,7 @@ class NoLatinGlyphsError(Exception):
 @dataclass(frozen=True)
 class FontDescriptor:
     embeddings: NDArray[np.float32]  # EMBEDDING_SHAPE
+    letterforms: NDArray[np.uint8]  # LETTERFORM_SHAPE
     style_tags: tuple[str, ...]  # "script" and "stencil", judged from the letterforms
     draws_latin_letters: bool  # False for dingbats, barcodes or another script on Latin code points
 
@@ -28,9 +31,9 @@ class FontIndex:
     """The searchable catalog. Each row is one style of a family."""
 
     embeddings: NDArray[np.float32]  # (3, font_count, 128)
+    letterforms: NDArray[np.uint8]  # (62, font_count, 23)
     family_indices: NDArray[np.int32]  # (font_count,), equal for the styles of one family
     precedences: NDArray[np.int32]  # (font_count,), the lowest leads fonts with the same letters
-    weights: NDArray[np.int16]  # (font_count,), CSS font weight
     sources: Sequence[FontSource]
 
 

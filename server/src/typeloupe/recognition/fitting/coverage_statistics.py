@@ -6,6 +6,7 @@ import numba
 import numpy as np
 from numpy.typing import NDArray
 
+SHEAR_GAIN = 1.25  # edge directions understate a shear by about this factor
 CORE_QUANTILES = (0.08, 0.92)
 EDGE_LEVEL = 0.3  # share of the strongest coverage from which a row or column counts as text
 
@@ -49,7 +50,7 @@ def _compute_statistics(coverage: NDArray[np.float32]) -> tuple[float, ...]:
     area = areas_above[-1]
     core_top = _find_crossing(areas_above, CORE_QUANTILES[0] * area)
     core_bottom = _find_crossing(areas_above, CORE_QUANTILES[1] * area)
-    shear = mixed_energy / horizontal_energy
+    shear = SHEAR_GAIN * mixed_energy / horizontal_energy
     return (
         left,
         top,

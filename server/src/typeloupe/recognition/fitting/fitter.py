@@ -11,6 +11,8 @@ from typeloupe.recognition.fitting.matting import create_matte_target
 from typeloupe.recognition.fitting.placement import place_glyphs
 from typeloupe.recognition.fitting.refinement import GlyphFit, refine_glyphs
 from typeloupe.recognition.fitting.target import FitTarget, create_mask_target
+from typeloupe.recognition.letterforms.extraction import measure_line
+from typeloupe.recognition.letterforms.matching import LineLetters, select_letters
 from typeloupe.recognition.segmentation import TextLine
 from typeloupe.rendering.fonts import FontSource, load_font
 from typeloupe.rendering.shaping import shape_text
@@ -46,6 +48,13 @@ class LineFitter:
                 line, transforms, self._coarse_target, self._statistics.shear, STEP_COUNT
             )
         return self._coarse_fits[key]
+
+    def measure_letters(self, fit: GlyphFit, text: str) -> LineLetters:
+        """Measure the line's own letters, divided as `fit` divides them."""
+        measurements = measure_line(
+            self._line.mask, fit.line, fit.transforms, self._statistics.shear
+        )
+        return select_letters(measurements, fit.line.character_indices, text)
 
     def refine_on_mask(self, fit: GlyphFit) -> GlyphFit:
         return self._refine_fit(fit, self._mask_target)

@@ -17,7 +17,6 @@ WIDTH_SCALE_RANGE = (0.6, 1.6)
 SIZE_TOLERANCE = 0.06
 WIDTH_TOLERANCE = 0.12
 SHEAR_TOLERANCE = 0.1
-SHEAR_GAIN = 1.25  # edge directions understate a shear by about this factor
 
 
 @dataclass(frozen=True)
@@ -72,7 +71,7 @@ def _correct_pose(
     growth = min(max(expected.core_height / drawn.core_height, 0.6), 1.5)
     pixels_per_em = pose.pixels_per_em * growth
     baseline_y = expected.core_center_y + (pose.baseline_y - drawn.core_center_y) * growth
-    shear = min(max(SHEAR_GAIN * (expected.shear - drawn.shear), -0.35), 0.35)
+    shear = min(max(expected.shear - drawn.shear, -0.35), 0.35)
     left, _, right, _ = line.get_bounds()
     width_ratio = (expected.right - expected.left) / ((right - left) * pixels_per_em)
     area_ratio = min(expected.area / (drawn.area * growth**2), 1.08 * width_ratio)

@@ -59,7 +59,7 @@ def refine_glyphs(
     transforms = transforms * target.zoom
     basis = _create_basis(transforms[:, 0, 2])
     flat_basis = basis.reshape(-1, basis.shape[2])
-    boundaries = _find_boundaries(line, transforms, shear, target.coverage.shape)
+    boundaries = find_boundaries(line, transforms, shear, target.coverage.shape)
     sigma_px = SMOOTHING_SIGMA_PX
     for _ in range(step_count):
         coverage = rasterize_line(line, transforms, target.coverage.shape)
@@ -116,7 +116,7 @@ def _create_basis(origins_x: NDArray[np.float64]) -> NDArray[np.float64]:
     return basis
 
 
-def _find_boundaries(
+def find_boundaries(
     line: ShapedLine, transforms: NDArray[np.float64], shear: float, shape: tuple[int, ...]
 ) -> NDArray[np.int64]:
     """Return (height, glyph_count + 1) columns that divide each row among the glyphs."""

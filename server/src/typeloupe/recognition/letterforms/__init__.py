@@ -1,0 +1,1 @@
+"""Compact descriptions of single letters, for comparing thousands of fonts without opening them."""
