@@ -22,6 +22,8 @@ const sharedConfig = {
 module.exports = {
   // The first screen test of a file also transforms and loads React Native.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores means a single worker.
+  maxWorkers: '100%',
   projects: [
     { ...sharedConfig, preset: 'jest-expo/ios' },
     // Services have no platform-specific code, so only the screen tests run on both presets.

@@ -23,13 +23,12 @@ function getOpacities(blend: number) {
 interface Props {
   identification: MatchedIdentification;
   font: FontMatch;
-  rank: number;
 }
 
-export function ComparisonCard({ identification, font, rank }: Props) {
+export function ComparisonCard({ identification, font }: Props) {
   const { crop } = identification;
   const { t } = useTranslation('fontDetail', { keyPrefix: 'compare' });
-  const overlay = useOverlayUri(identification, font.fontId, rank);
+  const overlay = useOverlayUri(identification, font.fontId);
   const [blend, setBlend] = useState(INITIAL_BLEND);
   const opacities = getOpacities(blend);
   const aspectRatio = Math.min(Math.max(crop.widthPx / crop.heightPx, 2), 4);
@@ -73,5 +72,5 @@ export function ComparisonCard({ identification, font, rank }: Props) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
   title: { flex: 1 },
-  crop: { marginTop: spacing.sm },
+  crop: { marginTop: spacing.sm, paddingHorizontal: 0 },
 });

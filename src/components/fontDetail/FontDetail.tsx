@@ -61,7 +61,7 @@ export function FontDetail({ identification, font, rank }: Props) {
           <Notice icon="alert-outline" message={t('freemiumNotice')} />
         )}
         {!openWebPage && <Notice tone="neutral" icon="link-off" message={t('noLink')} />}
-        <ComparisonCard identification={identification} font={font} rank={rank} />
+        <ComparisonCard identification={identification} font={font} />
         <RecreationTable photo={identification.photo} font={font} />
         <EquivalentFonts fonts={font.equivalentFonts} />
       </ScrollView>

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useServices } from '../../services/context';
 import type { Identification } from '../../services/identifications/identification';
-import { radii, useAppTheme } from '../ui/theme';
+import { radii, spacing, useAppTheme } from '../ui/theme';
 
 interface Props extends ViewProps {
   crop: Identification['crop'];
@@ -16,14 +16,16 @@ export function CropImage({ crop, imageOpacity = 1, style, children, ...viewProp
   const frameColors = { backgroundColor: crop.backgroundColor, borderColor: colors.outlineVariant };
   return (
     <View style={[styles.frame, frameColors, style]} {...viewProps}>
-      <Image
-        source={fileStore.getUri(crop.displayFileName)}
-        contentFit="contain"
-        // A disk cache would keep a copy of the crop after its deletion.
-        cachePolicy="memory"
-        style={[StyleSheet.absoluteFill, { opacity: imageOpacity }]}
-      />
-      {children}
+      <View style={styles.imageArea}>
+        <Image
+          source={fileStore.getUri(crop.displayFileName)}
+          contentFit="contain"
+          // A disk cache would keep a copy of the crop after its deletion.
+          cachePolicy="memory"
+          style={[StyleSheet.absoluteFill, { opacity: imageOpacity }]}
+        />
+        {children}
+      </View>
     </View>
   );
 }
@@ -31,7 +33,9 @@ export function CropImage({ crop, imageOpacity = 1, style, children, ...viewProp
 const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.thumbnail,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  imageArea: { flex: 1 },
 });

@@ -19,9 +19,8 @@ export function createOverlayLoader(dependencies: Dependencies) {
   async function loadOverlayUri(
     { id, match }: MatchedIdentification,
     fontId: string,
-    rank: number,
   ): Promise<string> {
-    const fileName = getOverlayFileName(match, rank);
+    const fileName = getOverlayFileName(match, fontId);
     if (!(await fileStore.hasFile(fileName))) {
       const png = await uploader.sendWithUpload(id, (remoteImageKey, options) =>
         searchClient.getOverlay({ remoteImageKey, fontId, text: match.recognizedText }, options),

@@ -30,7 +30,7 @@ export function createSampleDownloader(dependencies: Dependencies) {
       const png = await sendWithTimeout((signal) =>
         searchClient.downloadPreview(request, { signal }),
       );
-      await fileStore.writeBytes(getSampleFileName(match, rank), png);
+      await fileStore.writeBytes(getSampleFileName(match, fontId), png);
     } catch (error) {
       // A font that has left the catalog will never have a sample.
       if (!hasErrorCode(error, 'font_not_found')) throw error;

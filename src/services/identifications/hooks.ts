@@ -32,13 +32,13 @@ export function useResults(match: MatchSummary) {
   });
 }
 
-export function useOverlayUri(identification: MatchedIdentification, fontId: string, rank: number) {
+export function useOverlayUri(identification: MatchedIdentification, fontId: string) {
   const { identifications } = useServices();
   const isConnected = useIsConnected();
   return useQuery({
     // With `isConnected` in the key, a load that failed offline runs again on reconnection.
     queryKey: ['overlay', identification.match.directoryName, fontId, isConnected],
-    queryFn: () => identifications.loadOverlayUri(identification, fontId, rank),
+    queryFn: () => identifications.loadOverlayUri(identification, fontId),
     placeholderData: keepPreviousData,
   });
 }

@@ -11,12 +11,12 @@ function getResultsFileName({ directoryName }: MatchSummary): string {
   return `${directoryName}/results.json`;
 }
 
-export function getSampleFileName({ directoryName }: MatchSummary, rank: number): string {
-  return `${directoryName}/sample-${rank}.png`;
+export function getSampleFileName({ directoryName }: MatchSummary, fontId: string): string {
+  return `${directoryName}/sample-${encodeURIComponent(fontId)}.png`;
 }
 
-export function getOverlayFileName({ directoryName }: MatchSummary, rank: number): string {
-  return `${directoryName}/overlay-${rank}.png`;
+export function getOverlayFileName({ directoryName }: MatchSummary, fontId: string): string {
+  return `${directoryName}/overlay-${encodeURIComponent(fontId)}.png`;
 }
 
 export function writeResults(

@@ -18,7 +18,7 @@ export function useSampleUri({ match, fontId, rank, text, size }: Sample) {
   const { searchClient, fileStore } = useServices();
   const isConnected = useIsConnected();
   const isStored = match.hasStoredSamples && text === match.initialPreviewText;
-  const storedUri = isStored ? fileStore.getUri(getSampleFileName(match, rank)) : null;
+  const storedUri = isStored ? fileStore.getUri(getSampleFileName(match, fontId)) : null;
 
   const uris = useMemo(() => {
     const heightPx = getSampleHeightPx(size);

@@ -42,7 +42,7 @@ describe('deleting an identification', () => {
     const { platform, services } = await launchWithIdentification();
     const identification = listIdentifications(services).find(hasResults)!;
     const releaseResponses = holdResponses(platform.searchClient, 'getOverlay');
-    void services.identifications.loadOverlayUri(identification, 'f_lobster', 0);
+    void services.identifications.loadOverlayUri(identification, 'f_lobster');
     await flushPromises();
 
     await services.identifications.deleteIdentification(identification.id);

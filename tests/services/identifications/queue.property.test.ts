@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listFileNames } from '../../../src/services/identifications/identification';
 import { createServices } from '../../../src/services/services';
 import { createKillablePlatform } from '../../support/createKillablePlatform';
