@@ -39,6 +39,7 @@ def compute_features(candidate: Candidate, fits: tuple[GlyphFit, ...]) -> list[f
         math.log(0.02 + abs(parameters.letter_spacing_em)),
         math.log(0.05 + abs(math.log(max(parameters.width_scale, 0.1)))),
         math.log(4 + abs(parameters.slant_deg)),
+        math.log(shape_fit.mismatch / shape_fit.residual),
     ]
     for fit in fits:
         glyph_residuals = fit.glyph_errors / (fit.glyph_energies + 0.1 * fit.glyph_energies.mean())

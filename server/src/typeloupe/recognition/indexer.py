@@ -22,6 +22,7 @@ from typeloupe.recognition.model_format import (
     WIDTH_MULTIPLE_PX,
 )
 from typeloupe.recognition.models import StripModel, apply_sigmoid, get_model_path
+from typeloupe.recognition.reading import TextReader
 from typeloupe.recognition.types import FontDescriptor
 from typeloupe.rendering.fonts import FontSource, load_font
 from typeloupe.rendering.rasterizer import create_transforms, rasterize_line

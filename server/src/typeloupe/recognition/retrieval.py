@@ -16,10 +16,11 @@ CASE_VARIANT_SHORTLIST_SIZE = 150
 CASE_VARIANT_COST = 0.3
 ROUNDING_ERROR = 1e-3
 SIMILARITY_WEIGHT = 5.0  # of the embedding's cosine, against letterform costs
+LEADER_BONUS = 6.0  # keeps the best font so far a candidate, even if its letterforms mislead
 CAPITAL_WEIGHT = 1.3  # a capital fills more of the strip than a small letter
 MAX_STYLES_PER_FAMILY = 3
 MAX_EXTRA_STYLE_COUNT = 5
-EXTRA_STYLE_MARGIN = 5.0  # above the lowest cost
+EXTRA_STYLE_MARGIN = 5.0  # above the second lowest cost, since the lowest may have the bonus
 
 
 @dataclass(frozen=True)
@@ -55,15 +56,20 @@ class FontSearch:
     """Compares one line's letters with every font in the index."""
 
     def __init__(
-        self, font_index: FontIndex, similarities: NDArray[np.float32], letters: LineLetters
+        self,
+        font_index: FontIndex,
+        similarities: NDArray[np.float32],
+        letters: LineLetters,
+        leading_row: int,
     ) -> None:
         self._font_index = font_index
         self._similarities = similarities
         self._letters = letters
+        self._prior_costs = -SIMILARITY_WEIGHT * similarities
+        self._prior_costs[leading_row] -= LEADER_BONUS
         self._spellings = list_case_variants(letters.text)
         self._estimates = (
-            estimate_costs(letters, self._spellings, font_index.letterforms)
-            - SIMILARITY_WEIGHT * similarities
+            estimate_costs(letters, self._spellings, font_index.letterforms) + self._prior_costs
         )
         self.nearest_candidates = self._list_candidates(
             find_lowest(self._estimates, SHORTLIST_SIZE)
@@ -83,13 +89,13 @@ class FontSearch:
         """Return the best style of FAMILY_COUNT families, and more styles of the likeliest."""
         costs_by_spelling = self._compute_costs(rows)
         letterform_costs = costs_by_spelling.min(axis=0)
-        costs = letterform_costs - SIMILARITY_WEIGHT * self._similarities[rows]
+        costs = letterform_costs + self._prior_costs[rows]
 
         families = self._font_index.family_indices
         is_taken = np.zeros(len(rows), dtype=bool)
         style_counts: Counter[int] = Counter()
         candidates: list[Candidate] = []
-        extra_style_count, max_extra_style_cost = 0, costs.min() + EXTRA_STYLE_MARGIN
+        extra_style_count, max_extra_style_cost = 0, np.sort(costs)[:2].max() + EXTRA_STYLE_MARGIN
         for position in np.argsort(costs, kind="stable").tolist():
             style_count = style_counts[families[rows[position]]]
             allows_extra_style = (

@@ -8,6 +8,7 @@ from typeloupe.recognition.fitting.chain_search import search_glyph_chain
 from typeloupe.recognition.fitting.coverage_statistics import measure_coverage
 from typeloupe.recognition.fitting.moments import accumulate_moments
 from typeloupe.recognition.letterforms.encoding import SHAPE_SIZE, scan_shapes
+from typeloupe.recognition.letterforms.extraction import assign_pixels
 from typeloupe.recognition.letterforms.measurement import measure_glyphs
 from typeloupe.recognition.types import LETTERFORM_SHAPE
 
@@ -19,8 +20,9 @@ def prepare_runtime() -> None:
 
     # Numba compiles a kernel, or loads it from its cache, at the first call.
     coverage = np.ones((4, 4), dtype=np.float32)
+    boundaries = np.array([[1, 3]] * 4)
     measure_coverage(coverage)
     search_glyph_chain(coverage, np.array([0, 4]), np.array([0]), coverage)
-    measure_glyphs(coverage, np.zeros((4, 4), dtype=np.int16), 1)
+    measure_glyphs(coverage, assign_pixels(np.zeros((4, 4), dtype=np.uint16), boundaries), 1)
     scan_shapes(np.zeros(LETTERFORM_SHAPE, dtype=np.uint8), np.zeros(SHAPE_SIZE, dtype=np.float32))
-    accumulate_moments(coverage, coverage, np.zeros((1, 2)), np.array([[1, 3]] * 4))
+    accumulate_moments(coverage, coverage, np.zeros((1, 2)), boundaries)

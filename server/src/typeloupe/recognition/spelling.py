@@ -1,10 +1,9 @@
-"""Stage 4: corrects the text, by trying edits in the leading font and keeping those that fit."""
+"""Corrects the text, by trying edits in the leading font and keeping those that fit."""
 
 import math
 from dataclasses import dataclass
 
 import numpy as np
-from numpy.typing import NDArray
 from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
 
@@ -15,7 +14,8 @@ from typeloupe.recognition.letter_case import LOWER_CASE
 from typeloupe.recognition.letterforms.encoding import restore_grids
 from typeloupe.recognition.letterforms.extraction import CHARACTERS
 from typeloupe.recognition.reading import CharacterOptions
-from typeloupe.rendering.fonts import UNITS_PER_EM, FontSource
+from typeloupe.recognition.types import FontIndex
+from typeloupe.rendering.fonts import UNITS_PER_EM
 
 # Costs are negative log probabilities.
 RESIDUAL_COST = 20.0  # per unit of log residual
@@ -35,8 +35,8 @@ SPACE_THRESHOLDS = (0.25, 0.7)  # in the font's spaces: no space below, certainl
 @dataclass
 class Speller:
     fitter: LineFitter
-    source: FontSource
-    letterforms: NDArray[np.uint8]  # of this font
+    font_index: FontIndex
+    row_index: int
     text: str
     fit: GlyphFit
 
@@ -49,7 +49,7 @@ class Speller:
 
     def _try_text(self, text: str, cost: float) -> bool:
         """Adopt `text` if it improves the fit by more than `cost`."""
-        fit = self.fitter.fit_text(self.source, text)
+        fit = self.fitter.fit_text(self.font_index.sources[self.row_index], text)
         if fit is None:
             return False
         ratio = (self.fit.residual + RESIDUAL_FLOOR) / (fit.residual + RESIDUAL_FLOOR)
@@ -117,7 +117,7 @@ class Speller:
         self._try_text(typed_line, TYPED_TEXT_COST)
 
     def _measure_residual(self, text: str) -> float:
-        fit = self.fitter.fit_text(self.source, text)
+        fit = self.fitter.fit_text(self.font_index.sources[self.row_index], text)
         return fit.residual if fit else math.inf
 
     def _guess_letters(self, index: int) -> list[str]:
@@ -125,7 +125,11 @@ class Speller:
         if index not in letters.text_indices:
             return []
         grid = letters.grids[letters.text_indices.index(index)]
-        nearest = np.argsort(np.linalg.norm(restore_grids(self.letterforms) - grid, axis=1))
+        nearest = np.argsort(
+            np.linalg.norm(
+                restore_grids(self.font_index.letterforms[:, self.row_index]) - grid, axis=1
+            )
+        )
         return [CHARACTERS[character] for character in nearest[:GUESS_COUNT]]
 
 

@@ -11,7 +11,7 @@ from typeloupe.rendering.fonts import FontSource
 # One unit vector each for small letters, capitals and digits.
 EMBEDDING_SHAPE = (3, 128)
 # One code for each ASCII letter and digit.
-LETTERFORM_SHAPE = (62, 23)
+LETTERFORM_SHAPE = (62, 22)
 
 
 class NoLatinGlyphsError(Exception):
@@ -31,7 +31,7 @@ class FontIndex:
     """The searchable catalog. Each row is one style of a family."""
 
     embeddings: NDArray[np.float32]  # (3, font_count, 128)
-    letterforms: NDArray[np.uint8]  # (62, font_count, 23)
+    letterforms: NDArray[np.uint8]  # (62, font_count, 22)
     family_indices: NDArray[np.int32]  # (font_count,), equal for the styles of one family
     precedences: NDArray[np.int32]  # (font_count,), the lowest leads fonts with the same letters
     sources: Sequence[FontSource]

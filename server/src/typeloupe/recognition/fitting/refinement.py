@@ -41,11 +41,17 @@ class GlyphFit:
     glyph_energies: NDArray[np.float64]  # (glyph_count,), the target's whole energy
     spread_px: float  # by how much the crop's strokes extend beyond the font's, in strip pixels
     blur_px: float  # in strip pixels
+    gain: float  # the target's coverage inside a stroke
 
     @property
     def residual(self) -> float:
         """The share of the target's energy that the glyphs do not explain."""
         return float(self.glyph_errors.sum() / self.glyph_energies.sum())
+
+    @property
+    def mismatch(self) -> float:
+        """The residual, raised for a font that had to be faded and blurred to reach it."""
+        return self.residual * self.blur_px * (1 + abs(self.spread_px) / 3) / min(1, self.gain)
 
 
 def refine_glyphs(
@@ -92,6 +98,7 @@ def refine_glyphs(
         glyph_energies=moments[:, terms.TARGET_TERM, terms.TARGET_TERM] + 1e-6,
         spread_px=coefficients[:, terms.SPREAD_TERM].mean() / gain / target.zoom,
         blur_px=sigma_px / target.zoom,
+        gain=gain,
     )
 
 

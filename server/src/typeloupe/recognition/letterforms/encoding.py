@@ -18,7 +18,6 @@ RANGES = np.array(
     [
         *[(-SHAPE_LIMIT, SHAPE_LIMIT)] * SHAPE_SIZE,
         (-5, 50),
-        (-40, 10),
         (-0.7, 3.5),
         (0.5, 3.2),
         (-2, 1.5),

@@ -3,25 +3,30 @@
 import string
 
 import cv2
+import numba
 import numpy as np
 from numpy.typing import NDArray
 
+from typeloupe.recognition.fitting.coverage_statistics import measure_coverage
 from typeloupe.recognition.fitting.refinement import find_boundaries
+from typeloupe.recognition.fitting.target import create_mask_target
 from typeloupe.recognition.letterforms.measurement import (
     CENTER_X,
-    CENTER_Y,
     GlyphMeasurements,
     measure_glyphs,
 )
 from typeloupe.rendering.fonts import UNITS_PER_EM, FontSource, load_font
 from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
-from typeloupe.rendering.shaping import MISSING_GLYPH_BOX, ShapedLine, get_glyph_box
+from typeloupe.rendering.shaping import ShapedLine, shape_text
 
 CHARACTERS = string.ascii_letters + string.digits
-GLYPH_HEIGHT_PX = 30  # of the font's mean glyph
-ATLAS_HEIGHT_PX = 72
-BASELINE_Y = 50
-MAX_CELL_WIDTH_PX = 160
+# Small letters stand inside a word, so that a script's joins are cut as they are in a crop.
+SPECIMEN_TEXT = "navebicodufapetyshmrlwnkgxjqze " + " ".join(string.ascii_uppercase + string.digits)
+SPECIMEN_INDICES = [SPECIMEN_TEXT.index(character, 1) for character in CHARACTERS]
+GLYPH_HEIGHT_PX = 28  # of the font's mean glyph
+SPECIMEN_HEIGHT_PX = 60
+MAX_SPECIMEN_WIDTH_PX = 6000
+BASELINE_Y = 42
 STROKE_THRESHOLD = 0.3
 MIN_OWNED_SHARE = 0.75
 
@@ -29,43 +34,57 @@ MIN_OWNED_SHARE = 0.75
 def measure_font(source: FontSource) -> tuple[GlyphMeasurements, NDArray[np.float64]]:
     """Return measurements from each origin, and advances, in pixels, for all CHARACTERS."""
     font = load_font(source)
-    glyph_ids = [font.get_nominal_glyph(ord(character)) or 0 for character in CHARACTERS]
-    boxes = np.array([get_glyph_box(font, glyph_id) or MISSING_GLYPH_BOX for glyph_id in glyph_ids])
-    indices = np.arange(len(boxes))
-    line = ShapedLine(font, glyph_ids, indices.tolist(), np.zeros((len(boxes), 2)), boxes)
+    line = shape_text(font, SPECIMEN_TEXT, {"liga": 0, "clig": 0})
+    left, _, right, _ = line.get_bounds()
+    mean_height = np.mean(line.boxes[:, 3] - line.boxes[:, 1])
+    scale = min(GLYPH_HEIGHT_PX / mean_height, MAX_SPECIMEN_WIDTH_PX / (right - left))
+    transforms = create_transforms(line.origins * scale + (-left * scale, BASELINE_Y), scale)
+    shape = (SPECIMEN_HEIGHT_PX, int((right - left) * scale) + 2)
+    coverage = rasterize_line(line, transforms, shape) * np.float32(1 / 255)
+    small_letters = create_mask_target(coverage[:, : shape[1] // 4], zoom=0.5)
+    measurements = measure_line(
+        coverage, line, transforms, measure_coverage(small_letters.coverage).shear
+    )
 
-    scale = GLYPH_HEIGHT_PX / np.mean(boxes[:, 3] - boxes[:, 1])
-    cell_widths = np.minimum((boxes[:, 2] - boxes[:, 0]) * scale + 1, MAX_CELL_WIDTH_PX).astype(int)
-    origins_x = np.cumsum(cell_widths) - cell_widths - boxes[:, 0] * scale
-    origins = np.column_stack([origins_x, np.full(len(boxes), BASELINE_Y)])
-    shape = (ATLAS_HEIGHT_PX, cell_widths.sum())
-    coverage = rasterize_line(line, create_transforms(origins, scale), shape) * np.float32(1 / 255)
-
-    owners = np.tile(np.repeat(indices, cell_widths).astype(np.int16), (ATLAS_HEIGHT_PX, 1))
-    measurements = measure_glyphs(coverage, owners, len(boxes))
-    measurements.moments[:, [CENTER_X, CENTER_Y]] -= origins
-    advances = np.array([font.get_glyph_h_advance(glyph_id) for glyph_id in glyph_ids])
-    return measurements, advances * scale / UNITS_PER_EM
+    # A character that the font leaves blank gets the glyph before it, which matches nothing.
+    glyphs = np.searchsorted(line.character_indices, SPECIMEN_INDICES, side="right") - 1
+    moments = measurements.moments[glyphs]
+    moments[:, CENTER_X] -= transforms[glyphs, 0, 2]
+    advances = np.array([font.get_glyph_h_advance(line.glyph_ids[glyph]) for glyph in glyphs])
+    return GlyphMeasurements(moments, measurements.grids[glyphs]), advances * scale / UNITS_PER_EM
 
 
 def measure_line(
     mask: NDArray[np.float32], line: ShapedLine, transforms: NDArray[np.float64], shear: float
 ) -> GlyphMeasurements:
     """Measure the mask's letters, divided as in a fit of any roughly similar font."""
-    glyph_count = len(line.glyph_ids)
     boundaries = find_boundaries(line, transforms, shear, mask.shape)
-    boundaries[:, 0], boundaries[:, -1] = 0, mask.shape[1]
-    glyphs_by_row = np.tile(np.arange(glyph_count), len(mask))
-    owners = np.repeat(glyphs_by_row, np.diff(boundaries).ravel()).reshape(mask.shape)
-
-    # A stroke that mostly belongs to one glyph, such as the bar of a kerned T, goes to it whole.
-    stroke_count, strokes = cv2.connectedComponents((mask > STROKE_THRESHOLD).astype(np.uint8))
-    areas = np.bincount(
-        (strokes * glyph_count + owners).ravel(), minlength=stroke_count * glyph_count
+    _, strokes = cv2.connectedComponents((mask > STROKE_THRESHOLD).view(np.uint8), ltype=cv2.CV_16U)
+    strokes = cv2.dilate(strokes, np.ones((3, 3), np.uint8))  # with their soft edges
+    return measure_glyphs(
+        mask, assign_pixels(np.asarray(strokes, np.uint16), boundaries), len(line.glyph_ids)
     )
-    areas = areas.reshape(stroke_count, glyph_count)
-    is_owned = areas.max(axis=1) >= MIN_OWNED_SHARE * areas.sum(axis=1)
-    is_owned[0] = False
-    strokes = cv2.dilate(strokes.astype(np.uint16), np.ones((3, 3), np.uint8)).astype(np.intp)
-    owners = np.where(is_owned[strokes], areas.argmax(axis=1)[strokes], owners)
-    return measure_glyphs(mask, owners.astype(np.int16), glyph_count)
+
+
+@numba.njit(cache=True, nogil=True)
+def assign_pixels(strokes: NDArray[np.uint16], boundaries: NDArray[np.int64]) -> NDArray[np.int16]:
+    """Return each pixel's glyph by `boundaries`. A stroke mostly in one glyph goes to it whole."""
+    glyph_count = boundaries.shape[1] - 1
+    owners = np.zeros(strokes.shape, dtype=np.int16)
+    areas = np.zeros((strokes.max() + 1, glyph_count), dtype=np.int32)
+    for y in range(len(strokes)):
+        for glyph in range(glyph_count):
+            for x in range(boundaries[y, glyph], boundaries[y, glyph + 1]):
+                owners[y, x] = glyph
+                if strokes[y, x]:
+                    areas[strokes[y, x], glyph] += 1
+
+    stroke_owners = np.full(len(areas), -1)
+    for stroke in range(1, len(areas)):
+        if areas[stroke].max() >= MIN_OWNED_SHARE * areas[stroke].sum():
+            stroke_owners[stroke] = areas[stroke].argmax()
+    for y in range(len(strokes)):
+        for x in range(strokes.shape[1]):
+            if stroke_owners[strokes[y, x]] >= 0:
+                owners[y, x] = stroke_owners[strokes[y, x]]
+    return owners

@@ -25,7 +25,7 @@ from typeloupe.recognition.letterforms.measurement import (
 
 MAX_SCANNED_LETTER_COUNT = 10
 MAX_COMPARED_LETTER_COUNT = 24
-ADVANCE = 6  # the column after the moments
+ADVANCE = 5  # the column after the moments
 TREND_DAMPING = 0.15
 
 # Costs are negative log likelihoods, with weights fitted on generated crops. They grow like a

@@ -12,12 +12,12 @@ MIN_COVERAGE = 0.08
 PIXEL_VARIANCE = 0.3
 
 # Columns of the moments.
-CENTER_X, CENTER_Y, LOG_WIDTH, LOG_HEIGHT, SHEAR, LOG_DENSITY = range(6)
+CENTER_X, LOG_WIDTH, LOG_HEIGHT, SHEAR, LOG_DENSITY = range(5)
 
 
 @dataclass(frozen=True)
 class GlyphMeasurements:
-    moments: NDArray[np.float64]  # (glyph_count, 6); widths and heights are standard deviations
+    moments: NDArray[np.float64]  # (glyph_count, 5); widths and heights are standard deviations
     grids: NDArray[np.float32]  # (glyph_count, GRID_SIZE ** 2) unit vectors
 
 
@@ -27,10 +27,10 @@ def measure_glyphs(
     """`owners` has the shape of `coverage`, and gives the glyph that each pixel belongs to."""
     moments = _compute_moments(coverage, owners, glyph_count)
     grids = _sample_grids(coverage, owners, moments).reshape(glyph_count, -1)
-    x, y, width, height, shear, area = moments.T
+    x, _, width, height, shear, area = moments.T
     log_density = np.log(area / (width * height) + 0.01)
     return GlyphMeasurements(
-        np.column_stack([x, y, np.log(width), np.log(height), shear, log_density]),
+        np.column_stack([x, np.log(width), np.log(height), shear, log_density]),
         np.sqrt(grids / area[:, None]).astype(np.float32),
     )
 
