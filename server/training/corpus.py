@@ -22,7 +22,6 @@ class CorpusFont:
     weight: int
     is_italic: bool
     style_tags: list[str]
-    has_one_case: bool
     is_held_out: bool  # never trained on, so that accuracy on unseen families can be measured
 
 

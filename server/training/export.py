@@ -1,44 +1,34 @@
-"""Command that turns checkpoints into the ONNX files that the server loads."""
+"""Writes trained networks as the ONNX files that the server loads."""
 
 import io
-from pathlib import Path
 
-import click
 import numpy as np
 import onnx
 import torch
 from onnx import numpy_helper
+from torch import nn
 
-from training.checkpoints import load_weights
-from training.networks.embedder import Embedder
-from training.networks.reader import Reader
-from training.networks.segmenter import Segmenter
 from training.synthesis.framing import STRIP_SHAPE
 from typeloupe.recognition.models import get_model_path
 
-NETWORK_CLASSES = {"segmenter": Segmenter, "reader": Reader, "embedder": Embedder}
-INPUT_CHANNELS = {"image": 3, "mask": 1}
+
+def export_strip_network(network: nn.Module, model_name: str) -> None:
+    input_channels = next(network.parameters()).shape[1]
+    exported = io.BytesIO()
+    torch.onnx.export(
+        network.eval(),
+        (torch.rand(1, input_channels, *STRIP_SHAPE),),
+        exported,
+        input_names=["strip"],
+        dynamic_axes={"strip": {2: "height", 3: "width"}},
+        dynamo=False,
+    )
+    onnx.save(halve_weights(onnx.load_from_string(exported.getvalue())), get_model_path(model_name))
 
 
-@click.command()
-@click.argument("checkpoint_directory", type=click.Path(exists=True, path_type=Path))
-@click.argument("model_names", type=click.Choice(list(NETWORK_CLASSES)), nargs=-1, required=True)
-def main(checkpoint_directory: Path, model_names: tuple[str, ...]) -> None:
-    """Export MODEL_NAMES from CHECKPOINT_DIRECTORY into the recognition package."""
-    for name in model_names:
-        network = NETWORK_CLASSES[name]().eval()
-        load_weights(network, checkpoint_directory / f"{name}.pt")
-        input_names = ["image"] if name == "segmenter" else ["image", "mask"]
-        exported = io.BytesIO()
-        torch.onnx.export(
-            network,
-            tuple(torch.rand(1, INPUT_CHANNELS[key], *STRIP_SHAPE) for key in input_names),
-            exported,
-            input_names=input_names,
-            dynamic_axes={key: {3: "width"} for key in input_names},
-            dynamo=False,
-        )
-        onnx.save(halve_weights(onnx.load_from_string(exported.getvalue())), get_model_path(name))
+def export_feature_network(network: nn.Module, model_name: str, feature_count: int) -> None:
+    example = (torch.zeros(1, feature_count),)
+    torch.onnx.export(network.eval(), example, get_model_path(model_name), dynamo=False)
 
 
 def halve_weights(model: onnx.ModelProto) -> onnx.ModelProto:
@@ -51,7 +41,3 @@ def halve_weights(model: onnx.ModelProto) -> onnx.ModelProto:
             cast = onnx.helper.make_node("Cast", [halved_name], [name], to=onnx.TensorProto.FLOAT)
             model.graph.node.insert(0, cast)
     return model
-
-
-if __name__ == "__main__":
-    main()

@@ -15,12 +15,11 @@ def orthogonalize_matrices(matrices: Tensor) -> Tensor:
     """Bring the singular values of (count, rows, columns) matrices near 1."""
     linear, cubic, quintic = NEWTON_SCHULZ_COEFFICIENTS
     result = matrices / (matrices.norm(dim=(1, 2), keepdim=True) + 1e-12)
-    result = result.bfloat16() if result.is_cuda else result
     for _ in range(NEWTON_SCHULZ_STEP_COUNT):
         gram = result @ result.mT
         polynomial = torch.baddbmm(gram, gram, gram, beta=cubic, alpha=quintic)
         result = torch.baddbmm(result, polynomial, result, beta=linear)
-    return result.float()
+    return result
 
 
 class KernelMuon(torch.optim.Optimizer):
@@ -28,7 +27,7 @@ class KernelMuon(torch.optim.Optimizer):
 
     def __init__(self, kernels: list[Tensor]) -> None:
         super().__init__(kernels, {"lr": LEARNING_RATE})
-        # Kernels of one shape are updated as one stack, which needs fewer GPU calls.
+        # Kernels of one shape are updated as one stack, which needs fewer calls.
         shapes = {kernel.shape for kernel in kernels}
         self._groups = [[kernel for kernel in kernels if kernel.shape == shape] for shape in shapes]
         self._momenta = [torch.zeros_like(torch.stack(group).flatten(2)) for group in self._groups]

@@ -14,11 +14,6 @@ def standardize_image(image: Tensor) -> Tensor:
     )
 
 
-def join_inputs(image: Tensor, mask: Tensor) -> Tensor:
-    """The image stays an input, so that a wrong mask can be overruled."""
-    return torch.cat([standardize_image(image), 3 * mask], dim=1)
-
-
 def create_convolution(
     input_channels: int,
     output_channels: int,
@@ -71,3 +66,20 @@ class AttentionPooling(nn.Module):
     def forward(self, features: Tensor) -> Tensor:
         weights = self.attention(features).flatten(2).softmax(dim=2)
         return (features.flatten(2) * weights).sum(dim=2)
+
+
+def create_mask_encoder(
+    stem: int, first: int, second: int, third: int, pooled: int
+) -> nn.Sequential:
+    """Return layers with these channel counts that map a mask of any width to `pooled` features."""
+    return nn.Sequential(
+        create_convolution(1, stem, 2, (4, 4)),
+        create_convolution(stem, first, 2),
+        create_convolution(first, first),
+        create_convolution(first, second, 2),
+        create_convolution(second, second),
+        create_convolution(second, third, 2),
+        create_convolution(third, pooled, kernel_size=(1, 1)),
+        AttentionPooling(pooled),
+        nn.BatchNorm1d(pooled),
+    )

@@ -12,7 +12,7 @@ from training.networks.layers import (
     standardize_image,
 )
 
-LEVEL_CHANNELS = (24, 48, 80, 128)  # at 1/2, 1/4, 1/8 and 1/16 of the resolution
+LEVEL_CHANNELS = (16, 24, 40, 64)  # at 1/2, 1/4, 1/8 and 1/16 of the resolution
 
 
 class Segmenter(nn.Module):

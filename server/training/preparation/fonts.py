@@ -8,15 +8,14 @@ from contextlib import suppress
 from pathlib import Path
 from typing import Any
 
-import numpy as np
 import uharfbuzz as hb
 from fontTools.ttLib import woff2
 
+from training.synthesis.text import ALPHABET
 from training.synthesis.typesetting import OPTIONAL_FEATURES
 from typeloupe.catalog.sources.google import list_google_fonts
-from typeloupe.recognition.model_format import ALPHABET, STYLE_TAGS
-from typeloupe.rendering.fonts import FontSource, load_face, load_font
-from typeloupe.rendering.shaping import shape_text
+from typeloupe.recognition.model_format import STYLE_TAGS
+from typeloupe.rendering.fonts import load_face
 
 HELD_OUT_FAMILY_PERCENT = 5
 MAX_FONTS_PER_DIRECTORY = {"Cyrl": 4, "Grek": 2, "Hani": 5, "Hang": 5}
@@ -41,7 +40,6 @@ def copy_catalog_fonts(google_directory: Path, output_directory: Path) -> list[d
                 "weight": entry.style.weight,
                 "is_italic": entry.style.is_italic,
                 "style_tags": [tag for tag in STYLE_TAGS if tag in family.style_tags],
-                "has_one_case": _has_one_case(load_font(FontSource(entry.file.path))),
                 "is_held_out": zlib.crc32(family.name.encode()) % 100 < HELD_OUT_FAMILY_PERCENT,
             }
         )
@@ -91,8 +89,3 @@ def _write_subset(face: hb.Face, characters: str, output_path: Path) -> None:
     )
     subset_input.flags = hb.SubsetFlags.NO_HINTING
     output_path.write_bytes(hb.subset(face, subset_input).blob.data)
-
-
-def _has_one_case(font: hb.Font) -> bool:
-    small, capital = (shape_text(font, text).boxes for text in ("a e g r t y", "A E G R T Y"))
-    return small.shape == capital.shape and np.allclose(small, capital, atol=0.012)

@@ -8,7 +8,7 @@ from pathlib import Path
 
 from fontTools.unicodedata import script as get_script
 
-from typeloupe.recognition.model_format import ALPHABET
+from training.synthesis.text import ALPHABET
 
 CATALOG_NAMES = ("glib20.mo", "gtk30.mo", "coreutils.mo", "iso_3166-1.mo")
 MAX_WORD_LENGTH = 12

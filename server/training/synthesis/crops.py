@@ -5,24 +5,25 @@ import math
 import numpy as np
 from numpy.typing import NDArray
 
-from training.corpus import Corpus, CorpusFont
+from training.corpus import Corpus
 from training.synthesis.lettering import cut_stencil_bridges
 from training.synthesis.randomness import Randomness
 from training.synthesis.scenes import paint_scene
-from training.synthesis.text import generate_latin_text, remove_missing_characters
+from training.synthesis.screens import imitate_hinting
+from training.synthesis.text import remove_missing_characters
 from training.synthesis.typesetting import (
     Distortion,
     PlacedLine,
     place_text,
     sample_distortion,
     sample_typography,
-    vary_weight,
 )
-from typeloupe.rendering.fonts import load_font
+from typeloupe.rendering.fonts import FontSource, load_font
 from typeloupe.rendering.rasterizer import rasterize_line
 
 TEXT_HEIGHT_RANGE_PX = (18, 110)
 MAX_TEXT_WIDTH_PX = 1400
+HINTED_SHARE = 0.15
 
 
 def crop_line(
@@ -36,11 +37,10 @@ def crop_line(
 
 
 def generate_crop(
-    randomness: Randomness, corpus: Corpus, corpus_font: CorpusFont
-) -> tuple[NDArray[np.uint8], str] | None:
-    """Return an RGB crop and its text, or None if the font cannot draw the chosen text."""
-    font = load_font(vary_weight(randomness, corpus_font.source))
-    text = generate_latin_text(randomness, corpus, randomness.choice([1, 2, 2, 2, 3, 4]))
+    randomness: Randomness, corpus: Corpus, source: FontSource, text: str
+) -> NDArray[np.uint8] | None:
+    """Return an RGB crop, or None if the font draws nothing of `text`."""
+    font = load_font(source)
     text = remove_missing_characters(text, font)
     is_photograph = randomness.flip_coin(0.6)
     distortion = sample_distortion(randomness, 0.025) if is_photograph else Distortion()
@@ -48,6 +48,8 @@ def generate_crop(
     if placed is None:
         return None
 
+    if randomness.flip_coin(HINTED_SHARE):
+        placed = imitate_hinting(randomness, placed)
     _, top, _, bottom = placed.line.get_bounds()
     left, _, right, _ = placed.get_bounds()
     text_height_px = randomness.sample_log_uniform(*TEXT_HEIGHT_RANGE_PX)
@@ -56,4 +58,4 @@ def generate_crop(
     placed, coverage = crop_line(placed, pixels_per_em, margin_px)
     if randomness.flip_coin(0.02):
         cut_stencil_bridges(randomness, coverage, placed)
-    return paint_scene(randomness, corpus, placed, coverage, is_photograph), text
+    return paint_scene(randomness, corpus, placed, coverage, is_photograph)

@@ -12,7 +12,7 @@ STRIP_SHAPE = (STRIP_HEIGHT_PX, STRIP_WIDTH_PX)
 
 def frame_straightened_line(
     randomness: Randomness, font: hb.Font, text: str, typography: Typography, distortion: Distortion
-) -> tuple[PlacedLine, str] | None:
+) -> PlacedLine | None:
     """Return the longest start of `text` that fits the strip at about TEXT_HEIGHT_PX."""
     height_px = TEXT_HEIGHT_PX * randomness.triangular(0.85, 1.15)
     margin_px = randomness.uniform(2, 24)
@@ -23,7 +23,7 @@ def frame_straightened_line(
         if fitting_share >= 1:
             center_y = STRIP_HEIGHT_PX / 2 + randomness.gauss(0, 1.2)
             offset_y = center_y - scale * (top + bottom) / 2
-            return placed.move_line(scale, margin_px - scale * left, offset_y), text
+            return placed.move_line(scale, margin_px - scale * left, offset_y)
         text = text[: min(len(text) - 1, round(len(text) * fitting_share))].rstrip()
     return None
 

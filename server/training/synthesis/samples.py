@@ -1,20 +1,23 @@
-"""Generates labeled strips for all three models."""
+"""Generates labeled strips for the networks."""
 
-import logging
 from collections import Counter
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from itertools import accumulate
 
-import cv2
 import numpy as np
 from numpy.typing import NDArray
 
 from training.corpus import Corpus, CorpusFont
-from training.synthesis.framing import STRIP_SHAPE, frame_cropped_line, frame_straightened_line
+from training.synthesis.framing import (
+    STRIP_SHAPE,
+    STRIP_WIDTH_PX,
+    frame_cropped_line,
+    frame_straightened_line,
+)
 from training.synthesis.randomness import Randomness
 from training.synthesis.scenes import paint_empty_scene
-from training.synthesis.strips import paint_strip
+from training.synthesis.strips import paint_mask, paint_strip
 from training.synthesis.text import (
     generate_latin_text,
     generate_other_text,
@@ -22,115 +25,123 @@ from training.synthesis.text import (
 )
 from training.synthesis.typesetting import (
     Distortion,
+    PlacedLine,
     place_text,
     sample_distortion,
     sample_typography,
     vary_weight,
 )
-from typeloupe.recognition.model_format import ALPHABET, Content
 from typeloupe.rendering.fonts import FontSource, load_font
+from typeloupe.rendering.shaping import shape_text
 
-NO_LABEL = -100  # torch's default ignore_index
-MAX_TEXT_LENGTH = 40
-SAMPLES_PER_FONT = 4  # opening a font costs as much as painting a sample
-SCRIPT_WEIGHTS = {"Cyrl": 50, "Grek": 12, "Arab": 10, "Hani": 8, "Hebr": 5, "Thai": 6, "Deva": 5}
-OTHER_SCRIPT_WEIGHT = 2
+SCRIPT_WEIGHTS = {"Cyrl": 70, "Grek": 12, "Arab": 10, "Hani": 6, "Hebr": 5, "Thai": 6, "Deva": 4}
+OTHER_SCRIPT_WEIGHT = 1.5
 CASED_SCRIPTS = ("Cyrl", "Grek")
+CROPPED_SHARE = 0.33
+PHOTOGRAPH_SHARE = 0.62
+BRIDGED_SHARE = 0.03
+EMPTY_SHARE = 0.03
+
+
+@dataclass(frozen=True)
+class Lettering:
+    source: FontSource
+    text: str
+    is_latin: bool
+    font_index: int | None = None  # in the corpus's fonts
 
 
 @dataclass(frozen=True)
 class Sample:
-    planes: NDArray[np.uint8]  # (height, width, 5): red, green, blue, foreground mask, baseline
-    content: Content
-    text: str = ""
-    font_index: int = NO_LABEL
+    planes: NDArray[np.uint8]  # (height, width, plane_count)
+    text_right: int  # a column a little beyond the last glyph
+    is_latin: bool = False
+    font_index: int | None = None
     style_tags: tuple[str, ...] = ()
 
 
 class SampleGenerator:
     def __init__(self, corpus: Corpus, seed: int) -> None:
-        self._corpus = corpus
-        self._randomness = Randomness(seed)
-        style_counts = Counter(font.family for font in corpus.fonts)
-        self._cumulative_weights = list(
-            accumulate(_weigh_font(font, style_counts[font.family]) for font in corpus.fonts)
-        )
+        self.corpus = corpus
+        self.randomness = Randomness(seed)
+        self._cumulative_weights = list(accumulate(_weigh_fonts(corpus.fonts)))
 
-    def generate_samples(self, is_straightened: bool) -> Iterator[Sample]:
-        generators = [self._generate_catalog, self._generate_multiscript, self._generate_empty]
+    def generate_scenes(self) -> Iterator[Sample]:
+        """Yield strips with five planes: red, green, blue, foreground mask and baseline."""
+        randomness = self.randomness
         while True:
-            generate = self._randomness.choices(generators, [88, 9, 3])[0]
-            try:
-                yield from generate(is_straightened)
-            except (ArithmeticError, IndexError, ValueError, cv2.error) as error:
-                # Among millions of samples, a few glyphs have degenerate outlines.
-                logging.getLogger(__name__).warning("Skipped a sample: %r", error)
+            if randomness.flip_coin(EMPTY_SHARE):
+                image = paint_empty_scene(randomness, self.corpus, STRIP_SHAPE)
+                yield Sample(np.pad(image, ((0, 0), (0, 0), (0, 2))), STRIP_WIDTH_PX)
+            is_photograph = randomness.flip_coin(PHOTOGRAPH_SHARE)
+            lettering = self.choose_lettering(multiscript_share=0.08)
+            if placed := self._place_line(
+                lettering, is_photograph, randomness.flip_coin(CROPPED_SHARE)
+            ):
+                has_bridges = randomness.flip_coin(BRIDGED_SHARE)
+                planes = paint_strip(randomness, self.corpus, placed, is_photograph, has_bridges)
+                yield Sample(planes, int(placed.get_bounds()[2]) + 48)
 
-    def _generate_catalog(self, is_straightened: bool) -> Iterator[Sample]:
-        randomness, fonts = self._randomness, self._corpus.fonts
-        index = randomness.choices(range(len(fonts)), cum_weights=self._cumulative_weights)[0]
-        font = fonts[index]
-        source = vary_weight(randomness, font.source)
-        for _ in range(SAMPLES_PER_FONT):
-            text = generate_latin_text(randomness, self._corpus, randomness.choice([1, 3, 4, 4]))
-            text = text.upper() if font.has_one_case else text
-            if sample := self._create_sample(source, text, "Latn", is_straightened):
-                tags = (*sample.style_tags, *font.style_tags)
-                yield replace(sample, font_index=index, style_tags=tags)
+    def generate_masks(self, multiscript_share: float) -> Iterator[Sample]:
+        """Yield half-size masks with flaws like the segmenter's."""
+        while True:
+            is_photograph = self.randomness.flip_coin(PHOTOGRAPH_SHARE)
+            lettering = self.choose_lettering(multiscript_share)
+            if placed := self._place_line(lettering, is_photograph, is_cropped=False):
+                has_bridges = self.randomness.flip_coin(BRIDGED_SHARE)
+                mask = paint_mask(self.randomness, placed, is_photograph, has_bridges)
+                index = lettering.font_index
+                tags = () if index is None else tuple(self.corpus.fonts[index].style_tags)
+                tags += ("stencil",) if has_bridges else ()
+                yield Sample(
+                    mask[..., None],
+                    int(placed.get_bounds()[2] / 2) + 8,
+                    lettering.is_latin,
+                    index,
+                    tags,
+                )
 
-    def _generate_multiscript(self, is_straightened: bool) -> Iterator[Sample]:
-        """Set Latin text in these fonts too, so that the font does not give the script away."""
-        randomness, scripts = self._randomness, list(self._corpus.fonts_by_script)
+    def choose_lettering(self, multiscript_share: float) -> Lettering:
+        randomness, corpus = self.randomness, self.corpus
+        text = generate_latin_text(randomness, corpus, randomness.choice([1, 3, 3, 4]))
+        if not randomness.flip_coin(multiscript_share):
+            (index,) = randomness.choices(
+                range(len(corpus.fonts)), cum_weights=self._cumulative_weights
+            )
+            return Lettering(vary_weight(randomness, corpus.fonts[index].source), text, True, index)
+
+        scripts = list(corpus.fonts_by_script)
         weights = [SCRIPT_WEIGHTS.get(script, OTHER_SCRIPT_WEIGHT) for script in scripts]
-        script = randomness.choices(scripts, weights)[0]
-        source = randomness.choice(self._corpus.fonts_by_script[script])
-        texts = [(generate_other_text(randomness, self._corpus, script), script) for _ in range(3)]
-        if script in CASED_SCRIPTS:
-            texts += [(generate_latin_text(randomness, self._corpus, 3), "Latn") for _ in range(2)]
-        for text, text_script in texts:
-            if sample := self._create_sample(source, text, text_script, is_straightened):
-                yield sample
+        (script,) = randomness.choices(scripts, weights)
+        source = randomness.choice(corpus.fonts_by_script[script])
+        # These fonts set Latin text too, so that the font does not give the script away.
+        if script in CASED_SCRIPTS and randomness.flip_coin(0.25):
+            return Lettering(source, text, is_latin=True)
+        return Lettering(source, generate_other_text(randomness, corpus, script), is_latin=False)
 
-    def _generate_empty(self, is_straightened: bool) -> Iterator[Sample]:
-        for _ in range(SAMPLES_PER_FONT):
-            image = paint_empty_scene(self._randomness, self._corpus, STRIP_SHAPE)
-            planes = np.pad(image, ((0, 0), (0, 0), (0, 2)))
-            yield Sample(planes, Content.NO_TEXT)
-
-    def _create_sample(
-        self, source: FontSource, text: str, script: str, is_straightened: bool
-    ) -> Sample | None:
-        randomness, font = self._randomness, load_font(source)
-        is_latin = script == "Latn"
-        if is_latin:
-            text = "".join(character for character in text if character in ALPHABET)
-        text = remove_missing_characters(text[:MAX_TEXT_LENGTH], font)
+    def _place_line(
+        self, lettering: Lettering, is_photograph: bool, is_cropped: bool
+    ) -> PlacedLine | None:
+        randomness, font = self.randomness, load_font(lettering.source)
+        text = remove_missing_characters(lettering.text, font)
         typography = sample_typography(randomness)
-        if not is_latin and script not in CASED_SCRIPTS:
-            typography = replace(typography, letter_spacing_em=0, word_spacing_em=0)
-        is_photograph = randomness.flip_coin(0.62)
         distortion = Distortion()
         if is_photograph:
-            distortion = sample_distortion(randomness, 0.005 if is_straightened else 0.07)
-
-        if is_straightened:
-            framed = frame_straightened_line(randomness, font, text, typography, distortion)
-            placed, text = framed or (None, "")
-        else:
-            placed = place_text(font, text, typography, distortion)
-            placed = placed and frame_cropped_line(randomness, placed)
-        if placed is None or not any(character.isalnum() for character in text):
-            return None
-
-        has_bridges = randomness.flip_coin(0.025)
-        planes = paint_strip(randomness, self._corpus, placed, is_photograph, has_bridges)
-        content = Content.LATIN if is_latin else Content.OTHER_SCRIPT
-        tags = ("stencil",) if has_bridges else ()
-        return Sample(planes, content, text if is_latin else "", style_tags=tags)
+            distortion = sample_distortion(randomness, 0.07 if is_cropped else 0.005)
+        if not is_cropped:
+            return frame_straightened_line(randomness, font, text, typography, distortion)
+        placed = place_text(font, text, typography, distortion)
+        return placed and frame_cropped_line(randomness, placed)
 
 
-def _weigh_font(font: CorpusFont, family_style_count: int) -> float:
-    """Large families get more samples than small ones, but fewer per style."""
-    if font.is_held_out:
-        return 0
-    return float(family_style_count**-0.5) * (1.5 if font.style_tags else 1)
+def _weigh_fonts(fonts: list[CorpusFont]) -> Iterator[float]:
+    """Give fewer samples to each style of a large family, and to each copy of one design."""
+    style_counts = Counter(font.family for font in fonts)
+    designs = [
+        shape_text(load_font(font.source), "agRe").boxes.round(2).tobytes() for font in fonts
+    ]
+    copy_counts = Counter(designs)
+    for font, design in zip(fonts, designs, strict=True):
+        weight = style_counts[font.family] ** -0.5 * copy_counts[design] ** -0.8
+        # Letterforms tell text fonts apart well, so scripts and stencils need the embedding most.
+        yield 0 if font.is_held_out else weight * (3 if font.style_tags else 1)

@@ -33,7 +33,7 @@ def paint_scene(
         letters = coverage.astype(np.float32) / np.float32(255)
 
     background = paint_background(randomness, corpus.textures, shape)
-    if randomness.flip_coin(0.3):
+    if randomness.flip_coin(0.4):
         clutter = _draw_clutter(randomness, corpus, placed, shape, text_height_px)
         if randomness.flip_coin(0.7):
             letters = np.maximum(letters, clutter)

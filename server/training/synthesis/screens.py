@@ -30,3 +30,14 @@ def pixelate_line(
         doubled[rows % 1 < 0.25] *= gap_level
         doubled[:, columns % 1 < 0.25] *= gap_level
     return np.asarray(cv2.resize(doubled, shape[::-1], interpolation=cv2.INTER_AREA), np.float32)
+
+
+def imitate_hinting(randomness: Randomness, placed: PlacedLine) -> PlacedLine:
+    """Round the advances and widths of a line in em to a panel's pixels."""
+    pixels_per_em = randomness.uniform(14, 40)
+    transforms = placed.transforms.copy()
+    advances = np.diff(transforms[:, 0, 2], prepend=0)
+    transforms[:, 0, 2] = np.cumsum(np.rint(advances * pixels_per_em)) / pixels_per_em
+    widths_px = (placed.line.boxes[:, 2] - placed.line.boxes[:, 0]) * pixels_per_em + 2
+    transforms[:, 0, 0] *= np.rint(widths_px) / widths_px
+    return PlacedLine(placed.line, transforms)

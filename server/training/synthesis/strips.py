@@ -1,4 +1,4 @@
-"""Paints a training strip and the segmenter's two targets."""
+"""Paints training strips: scenes for the segmenter, and masks for the networks after it."""
 
 import cv2
 import numpy as np
@@ -7,10 +7,12 @@ from numpy.typing import NDArray
 from training.corpus import Corpus
 from training.synthesis.framing import STRIP_SHAPE, STRIP_WIDTH_PX
 from training.synthesis.lettering import cut_stencil_bridges
+from training.synthesis.painting import blur_plane
 from training.synthesis.randomness import Randomness
 from training.synthesis.scenes import paint_scene
+from training.synthesis.screens import pixelate_line
 from training.synthesis.typesetting import PlacedLine
-from typeloupe.recognition.model_format import STRIP_HEIGHT_PX
+from typeloupe.recognition.model_format import STRIP_HEIGHT_PX, TEXT_HEIGHT_PX
 from typeloupe.rendering.rasterizer import rasterize_line
 
 MIN_TEXT_HEIGHT_PX = 13
@@ -40,6 +42,25 @@ def paint_strip(
     if randomness.flip_coin(0.3):
         _fill_outside_crop(randomness, image, mask, placed)
     return np.asarray(cv2.merge([*cv2.split(image), mask, _draw_baseline(placed)]), np.uint8)
+
+
+def paint_mask(
+    randomness: Randomness, placed: PlacedLine, is_photograph: bool, has_bridges: bool
+) -> NDArray[np.uint8]:
+    """Return the line's half-size mask, as soft and uneven as the segmenter might predict it."""
+    halved, shape = placed.move_line(0.5, 0, 0), (STRIP_HEIGHT_PX // 2, STRIP_WIDTH_PX // 2)
+    coverage = rasterize_line(halved.line, halved.transforms, shape)
+    if has_bridges:
+        cut_stencil_bridges(randomness, coverage, halved)
+    mask = coverage.astype(np.float32) / np.float32(255)
+    if not has_bridges and randomness.flip_coin(0.04):
+        mask = pixelate_line(randomness, halved, shape, TEXT_HEIGHT_PX / 2)
+    mask = blur_plane(mask, randomness.uniform(0.25, 0.8 if is_photograph else 0.45))
+    if is_photograph:
+        sharpening = randomness.uniform(0, 1) * (2 * mask - 1)
+        unevenness = randomness.uniform(0, 0.45) * randomness.sample_smooth_noise(shape, 3, 3)
+        mask += mask * (1 - mask) * (sharpening + unevenness + randomness.gauss(0.1, 0.35))
+    return np.asarray(np.clip(mask * 255, 0, 255), np.uint8)
 
 
 def _sample_source_height(randomness: Randomness, placed: PlacedLine) -> int:

@@ -7,7 +7,17 @@ import uharfbuzz as hb
 
 from training.corpus import Corpus
 from training.synthesis.randomness import Randomness
-from typeloupe.recognition.model_format import ACCENTED_LETTERS, ALPHABET
+
+ACCENTED_LETTERS = "àáâãäåāăąæçćčďđèéêëēėęěğìíîïīłľñńňòóôõöøőœřśşšșťțùúûüūůűýźżž"
+SYMBOLS = " !\"#$%&'()*+,-./:;<=>?@[]_|¡¿£€¥©®°·•–‘’“”«»"
+ALPHABET = (
+    string.ascii_letters
+    + string.digits
+    + SYMBOLS
+    + ACCENTED_LETTERS
+    + ACCENTED_LETTERS.upper()
+    + "ßıİ"
+)
 
 # Each 0 stands for a random digit.
 NUMBER_PATTERNS = [

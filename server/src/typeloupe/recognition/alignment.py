@@ -4,6 +4,8 @@ Measuring letters needs a fitted font, and finding a font needs measured letters
 nearest fonts start the loop, and each better font divides and spells the line better.
 """
 
+from collections.abc import Iterable
+
 import numpy as np
 from numpy.typing import NDArray
 
@@ -18,6 +20,7 @@ FIRST_FONT_COUNT = 2
 ROUNDS = ((4, 0), (5, 8), (10, 20), (4, 0))
 # A fit at least this good divides the letters well enough to need no further search.
 SUFFICIENT_RESIDUAL = 0.07
+REQUIRED_MISMATCH_RATIO = 0.8  # for a later reading to replace the first
 
 
 class LineAlignment:
@@ -27,11 +30,31 @@ class LineAlignment:
         self._fitter = fitter
         self._font_index = font_index
         self._similarities = similarities
+        self._embedded_rows = find_lowest(-similarities, max(count for _, count in ROUNDS)).tolist()
 
-    def create_search(self, reading: Reading, typed_text: str | None) -> FontSearch | None:
-        """Return the search for the settled text, or None if no font draws it."""
-        rows = find_lowest(-self._similarities, max(count for _, count in ROUNDS)).tolist()
-        embedded = [(row, reading.text) for row in rows]
+    def create_search(self, readings: Iterable[Reading], typed_text: str) -> FontSearch | None:
+        """Return the search for the settled text, or None if no font draws any reading.
+
+        Later `readings` are consumed only while no font fits well.
+        """
+        results: dict[str, tuple[Speller, FontSearch]] = {}
+        for reading in readings:
+            if reading.text not in results and (result := self._align_reading(reading)):
+                results[reading.text] = result
+                if result[0].fit.residual < SUFFICIENT_RESIDUAL:
+                    break
+        if not results:
+            return None
+        (leader, search), *others = results.values()
+        for other_leader, other_search in others:
+            if other_leader.fit.mismatch < REQUIRED_MISMATCH_RATIO * leader.fit.mismatch:
+                leader, search = other_leader, other_search
+        if typed_text:
+            leader.try_typed_text(typed_text)
+        return search if search.text == leader.text else self._search_letters(leader)
+
+    def _align_reading(self, reading: Reading) -> tuple[Speller, FontSearch] | None:
+        embedded = [(row, reading.text) for row in self._embedded_rows]
         leader = self._find_leader(embedded[:FIRST_FONT_COUNT])
         if leader is None:
             return None
@@ -46,10 +69,8 @@ class LineAlignment:
                 leader = challenger
             if leader.fit.residual < SUFFICIENT_RESIDUAL:
                 break
-
-        read_text = leader.text
-        leader.correct_text(reading.options, typed_text)
-        return search if leader.text == read_text else self._search_letters(leader)
+        leader.correct_text(reading.options)
+        return leader, search
 
     def _find_leader(self, rows_and_texts: list[tuple[int, str]]) -> Speller | None:
         spellers = [

@@ -2,13 +2,13 @@
 
 import math
 from dataclasses import dataclass
-from statistics import median
 
 import numpy as np
 
 from typeloupe.recognition.fitting.parameters import derive_fit_parameters, measure_letter_gaps
 from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.retrieval import Candidate
+from typeloupe.rendering.fonts import has_special_axes
 
 RESIDUAL_FLOOR = 0.001
 
@@ -35,6 +35,7 @@ def compute_features(candidate: Candidate, fits: tuple[GlyphFit, ...]) -> list[f
         math.log(fits[-1].blur_px),
         -candidate.similarity,
         candidate.letterform_cost,
+        float(has_special_axes(shape_fit.line.font)),
         math.log(0.003 + np.minimum(gap_deviations, 0.08).mean()),
         math.log(0.02 + abs(parameters.letter_spacing_em)),
         math.log(0.05 + abs(math.log(max(parameters.width_scale, 0.1)))),
@@ -42,10 +43,9 @@ def compute_features(candidate: Candidate, fits: tuple[GlyphFit, ...]) -> list[f
         math.log(shape_fit.mismatch / shape_fit.residual),
     ]
     for fit in fits:
-        glyph_residuals = fit.glyph_errors / (fit.glyph_energies + 0.1 * fit.glyph_energies.mean())
         features += [
             math.log(RESIDUAL_FLOOR + fit.residual),
-            math.log(RESIDUAL_FLOOR + median(glyph_residuals.tolist())),  # ignores a misread glyph
+            math.log(RESIDUAL_FLOOR + fit.typical_residual),
             math.log(0.1 + abs(fit.spread_px)),
         ]
     return features

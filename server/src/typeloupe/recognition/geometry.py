@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from functools import cached_property
 
 import cv2
 import numpy as np
@@ -60,15 +61,29 @@ class StripFrame:
     def map_to_crop(self, x: Coordinates, y: Coordinates) -> tuple[Coordinates, Coordinates]:
         return self.baseline.map_to_crop(self.left + x / self.scale, self.top + y / self.scale)
 
+    def trace_baseline(self, baseline: Baseline) -> Coordinates:
+        """Return the row of another, nearly parallel, baseline in each of the strip's columns."""
+        x, y = self._pixel_centers
+        return -baseline.map_from_crop(x[0], y[0])[1] * self.scale
+
     def resize_frame(self, zoom: float) -> "StripFrame":
         width, height = round(self.width * zoom), round(self.height * zoom)
         return StripFrame(self.baseline, self.left, self.top, self.scale * zoom, width, height)
+
+    def find_outside_pixels(self, crop_shape: tuple[int, ...]) -> NDArray[np.bool_]:
+        x, y = self._pixel_centers
+        return (x < 0) | (x > crop_shape[1]) | (y < 0) | (y > crop_shape[0])
+
+    @cached_property
+    def _pixel_centers(self) -> tuple[Coordinates, Coordinates]:
+        columns, rows = np.arange(0.5, self.width), np.arange(0.5, self.height)
+        return self.map_to_crop(columns, rows[:, None])
 
     def extract_strip(
         self, crop: NDArray[np.uint8], outside_color: tuple[float, ...]
     ) -> NDArray[np.uint8]:
         """Return the strip's (height, width, 3) pixels."""
-        x, y = self.map_to_crop(np.arange(self.width) + 0.5, np.arange(self.height)[:, None] + 0.5)
+        x, y = self._pixel_centers
         height, width = crop.shape[:2]
         # Interpolation alone would alias, so a large crop is first reduced by area.
         reduction = min(1, self.scale)
@@ -80,5 +95,5 @@ class StripFrame:
             cv2.INTER_CUBIC,
             borderMode=cv2.BORDER_REPLICATE,
         )
-        strip[(x < 0) | (x > width) | (y < 0) | (y > height)] = outside_color
+        strip[self.find_outside_pixels(crop.shape)] = outside_color
         return np.asarray(strip, np.uint8)

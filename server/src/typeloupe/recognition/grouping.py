@@ -39,10 +39,19 @@ def group_fonts(ranking: list[Evidence], font_index: FontIndex) -> list[FontGrou
         )
         if group:
             group.row_indices += rows
-            group.row_indices.sort(key=lambda row: font_index.precedences[row])
         elif rows:
             groups.append(FontGroup(evidence, rows))
+    for group in groups:
+        group.row_indices.sort(key=lambda row: _rank_as_leader(font_index, row))
     return groups
+
+
+def _rank_as_leader(font_index: FontIndex, row: int) -> tuple[bool, int]:
+    """A family that has the letters by default leads one that needs a width or an optical size."""
+    source = font_index.sources[row]
+    return len(source.axis_values) > 1 and has_special_axes(
+        load_font(source)
+    ), font_index.precedences[row]
 
 
 def has_same_letters(first: ShapedLine, second: ShapedLine) -> bool:
@@ -76,7 +85,7 @@ def _get_height(line: ShapedLine) -> float:
 
 
 def _measure_layout(line: ShapedLine) -> tuple[NDArray[np.float64], NDArray[np.float64]]:
-    """Return each glyph's width and height, and its distance from the one before, in line heights."""
+    """Return each glyph's size, and its distance from the one before, in line heights."""
     lefts = line.origins[:, 0] + line.boxes[:, 0]
     height = _get_height(line)
     return (line.boxes[:, 2:] - line.boxes[:, :2]) / height, np.diff(

@@ -4,7 +4,6 @@ import hashlib
 import math
 from functools import cache
 
-import cv2
 import numpy as np
 from numpy.typing import NDArray
 from rapidfuzz.distance import LCSseq
@@ -21,7 +20,7 @@ from typeloupe.recognition.model_format import (
     TEXT_HEIGHT_PX,
     WIDTH_MULTIPLE_PX,
 )
-from typeloupe.recognition.models import StripModel, apply_sigmoid, get_model_path
+from typeloupe.recognition.models import Model, apply_sigmoid, get_model_path
 from typeloupe.recognition.reading import TextReader
 from typeloupe.recognition.types import FontDescriptor
 from typeloupe.rendering.fonts import FontSource, load_font
@@ -50,12 +49,12 @@ def get_model_version() -> str:
 
 class FontIndexer:
     def __init__(self) -> None:
-        self._embedder = StripModel("embedder")
+        self._embedder = Model("embedder")
         self._reader = TextReader()
 
     def describe_font(self, source: FontSource) -> FontDescriptor:
         outputs = [
-            self._embedder.compute_outputs(*_render_strip(source, text)) for text in SPECIMEN_TEXTS
+            self._embedder.run_on_mask(_render_mask(source, text)) for text in SPECIMEN_TEXTS
         ]
         embeddings, tag_logits = map(np.stack, zip(*outputs, strict=True))
         tag_probabilities = apply_sigmoid(tag_logits[:2]).mean(axis=0)
@@ -73,13 +72,13 @@ class FontIndexer:
         )
 
     def _is_legible(self, source: FontSource, text: str) -> bool:
-        reading = self._reader.read_strip(*_render_strip(source, text))
+        reading = self._reader.read_mask(_render_mask(source, text))
         legible_share = LCSseq.normalized_similarity(reading.text.lower(), text.lower())
         return legible_share >= MIN_LEGIBLE_SHARE
 
 
-def _render_strip(source: FontSource, text: str) -> tuple[NDArray[np.uint8], NDArray[np.float32]]:
-    """Return `text` as a black-on-white RGB strip, and as its mask."""
+def _render_mask(source: FontSource, text: str) -> NDArray[np.float32]:
+    """Return `text` as a strip in 0-1."""
     line = shape_text(load_font(source), text)
     coverage = np.zeros((STRIP_HEIGHT_PX, WIDTH_MULTIPLE_PX), dtype=np.uint8)
     if line.glyph_ids:
@@ -91,5 +90,4 @@ def _render_strip(source: FontSource, text: str) -> tuple[NDArray[np.uint8], NDA
         coverage = rasterize_line(
             line, create_transforms(line.origins * scale + origin, scale), shape
         )
-    image = np.asarray(cv2.cvtColor(255 - coverage, cv2.COLOR_GRAY2RGB), np.uint8)
-    return image, coverage.astype(np.float32) / np.float32(255)
+    return coverage.astype(np.float32) / np.float32(255)

@@ -1,73 +1,86 @@
-"""Stage 2: reads the line's letters, and tells Latin text from other scripts and from no text."""
+"""Stage 2: reads the line's letters, with the PP-OCRv6 recognizer that rapidocr's wheel bundles."""
 
+import string
+import unicodedata
 from dataclasses import dataclass
+from importlib.metadata import distribution
 from itertools import groupby
+from pathlib import Path
 
+import cv2
 import numpy as np
+from fontTools.unicodedata import script as get_script
 from numpy.typing import NDArray
 
-from typeloupe.recognition.model_format import ALPHABET, Content
-from typeloupe.recognition.models import StripModel, apply_softmax
+from typeloupe.recognition.models import create_session
 
+MODEL_FILE = "rapidocr/models/PP-OCRv6_rec_small.onnx"
+INPUT_HEIGHT_PX = 48
+SYMBOLS = f" {string.digits}{string.punctuation}¡¿£€¥©®°·•–—‘’“”«»"
 MIN_OPTION_PROBABILITY = 0.002
 MAX_OPTION_COUNT = 3
-# A wrong refusal costs the user more than a poor list of matches does.
-MIN_REFUSAL_PROBABILITY = 0.6
-# How much likelier a word is to be in lower, upper or title case than in any one mixture.
-REGULAR_CASE_ODDS = 8.0
 
 CharacterOptions = dict[str, float]  # probability by character, the likeliest first
 
 
 @dataclass(frozen=True)
 class Reading:
-    content: Content
-    text: str
-    options: list[CharacterOptions]  # one entry per character of `text`
+    options: list[CharacterOptions]  # one entry per character
+    other_script_share: float  # of the probability that any character got
+
+    @property
+    def text(self) -> str:
+        return "".join(next(iter(options)) for options in self.options)
+
+    @property
+    def confidences(self) -> list[float]:
+        return [max(options.values()) for options in self.options] or [0]
 
 
 class TextReader:
     def __init__(self) -> None:
-        self._model = StripModel("reader")
+        self._session = create_session(Path(str(distribution("rapidocr").locate_file(MODEL_FILE))))
+        dictionary = self._session.get_modelmeta().custom_metadata_map["character"].splitlines()
+        characters = ["", *dictionary, " "]  # class 0 is the CTC blank
+        self._latin_classes = [
+            index for index, character in enumerate(characters) if _is_latin(character)
+        ]
+        self._characters = [characters[index] for index in self._latin_classes]
 
-    def read_strip(self, image: NDArray[np.uint8], mask: NDArray[np.float32]) -> Reading:
-        frames, contents = map(apply_softmax, self._model.compute_outputs(image, mask))
-        is_refused = 1 - contents[Content.LATIN] >= MIN_REFUSAL_PROBABILITY
-        content = Content(1 + int(contents[1:].argmax())) if is_refused else Content.LATIN
-        return decode_frames(content, frames)
+    def read_mask(self, mask: NDArray[np.float32], width_scale: float = 1) -> Reading:
+        """Read a mask in 0-1 as black on white."""
+        gray = (255 - 255 * mask / max(mask.max(), 0.1)).astype(np.uint8)
+        return self.read_strip(np.dstack([gray] * 3), width_scale)
+
+    def read_strip(self, image: NDArray[np.uint8], width_scale: float = 1) -> Reading:
+        """Read an RGB strip, as Latin characters only."""
+        width = round(image.shape[1] * width_scale * INPUT_HEIGHT_PX / len(image))
+        resized = cv2.resize(image, (width, INPUT_HEIGHT_PX), interpolation=cv2.INTER_AREA)
+        planes = resized.transpose(2, 0, 1).astype(np.float32) / 127.5 - 1
+        frames = self._session.run(None, {"x": planes[None]})[0][0][:, self._latin_classes]
+
+        best_classes = frames.argmax(axis=1)
+        options = [
+            self._list_options(frames[list(indices)].max(axis=0))
+            for best_class, indices in groupby(range(len(frames)), key=best_classes.__getitem__)
+            if best_class != 0
+        ]
+        latin_share = frames[:, 1:].sum() / max(1e-3, (1 - frames[:, 0]).sum())
+        return Reading(_normalize_spaces(options), float(np.clip(1 - latin_share, 0, 1)))
+
+    def _list_options(self, probabilities: NDArray[np.float32]) -> CharacterOptions:
+        best, *others = 1 + np.argsort(-probabilities[1:])[:MAX_OPTION_COUNT]
+        likely = [index for index in others if probabilities[index] >= MIN_OPTION_PROBABILITY]
+        return {self._characters[index]: float(probabilities[index]) for index in (best, *likely)}
 
 
-def decode_frames(content: Content, frames: NDArray[np.float32]) -> Reading:
-    """Decode CTC probabilities, shaped (frame_count, 1 + len(ALPHABET))."""
-    characters = []
-    best_classes = frames.argmax(axis=1)
-    for best_class, indices in groupby(range(len(frames)), key=lambda index: best_classes[index]):
-        if best_class != 0:
-            characters.append(_list_options(frames[list(indices), 1:].mean(axis=0)))
-
-    words = [
-        list(word)
-        for is_space, word in groupby(characters, key=lambda options: next(iter(options)) == " ")
-        if not is_space
-    ]
-    options = [options for word in words for options in ({" ": 1.0}, *word)][1:]
-    return Reading(content, " ".join(map(_spell_word, words)), options)
+def _is_latin(character: str) -> bool:
+    if character in SYMBOLS:  # also true of the blank's empty string
+        return True
+    return get_script(character[0]) == "Latn" and unicodedata.is_normalized("NFKC", character)
 
 
-def _list_options(probabilities: NDArray[np.float32]) -> CharacterOptions:
-    best, *others = np.argsort(-probabilities)[:MAX_OPTION_COUNT]
-    likely = [index for index in others if probabilities[index] >= MIN_OPTION_PROBABILITY]
-    return {ALPHABET[index]: float(probabilities[index]) for index in (best, *likely)}
-
-
-def _spell_word(word: list[CharacterOptions]) -> str:
-    """Return the likeliest spelling, given that words seldom mix cases."""
-
-    def get_probability(spelling: str) -> float:
-        pairs = zip(word, spelling, strict=False)
-        return float(np.prod([options.get(character, 0) for options, character in pairs]))
-
-    greedy = "".join(next(iter(options)) for options in word)
-    regular = max(greedy.upper(), greedy.capitalize(), greedy.lower(), key=get_probability)
-    is_regular = REGULAR_CASE_ODDS * get_probability(regular) > get_probability(greedy)
-    return regular if is_regular and len(regular) == len(greedy) else greedy
+def _normalize_spaces(options: list[CharacterOptions]) -> list[CharacterOptions]:
+    """Keep single spaces between words only."""
+    runs = groupby(options, key=lambda entry: next(iter(entry)) == " ")
+    return [entry for is_space, word in runs if not is_space for entry in ({" ": 1.0}, *word)][1:]

@@ -14,13 +14,13 @@ from typeloupe.recognition.fitting.fitter import LineFitter
 from typeloupe.recognition.fitting.parameters import derive_fit_parameters
 from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.grouping import FontGroup, group_fonts
-from typeloupe.recognition.model_format import Content
-from typeloupe.recognition.models import StripModel
+from typeloupe.recognition.models import Model
 from typeloupe.recognition.overlay import draw_overlay
 from typeloupe.recognition.reading import TextReader
 from typeloupe.recognition.retrieval import compute_similarities
 from typeloupe.recognition.runtime import prepare_runtime
 from typeloupe.recognition.scoring import Scorer, convert_to_score
+from typeloupe.recognition.screening import Content, ContentScreener
 from typeloupe.recognition.segmentation import LineSegmenter
 from typeloupe.recognition.types import FontIndex, FontMatch, NoLatinGlyphsError, Recognition
 from typeloupe.rendering.fonts import FontSource
@@ -35,7 +35,8 @@ class FontRecognizer:
         prepare_runtime()
         self._segmenter = LineSegmenter()
         self._reader = TextReader()
-        self._embedder = StripModel("embedder")
+        self._screener = ContentScreener()
+        self._embedder = Model("embedder")
         self._scorer = Scorer()
 
     def recognize_crop(
@@ -64,24 +65,26 @@ class FontRecognizer:
         durations_ms: dict[str, float],
     ) -> tuple[str, list[Evidence]]:
         """Return the text and the evidence, best first. Add each stage's time to `durations_ms`."""
+        typed_text = " ".join((typed_text or "").split())
         with _time_stage("segment", durations_ms):
             line = self._segmenter.find_line(image)
         if line is None:
             return "", []
         with _time_stage("read", durations_ms):
-            reading = self._reader.read_strip(line.image, line.mask)
-        if reading.content == Content.OTHER_SCRIPT:
+            reading = self._reader.read_strip(line.image)
+            content = self._screener.classify_content(line, reading, typed_text)
+        if content == Content.OTHER_SCRIPT:
             raise NoLatinGlyphsError("The crop's text is not in the Latin script.")
-        if reading.content == Content.NO_TEXT or not reading.text:
+        if content == Content.NO_TEXT:
             return "", []
 
         with _time_stage("embed", durations_ms):
-            embedding, _ = self._embedder.compute_outputs(line.image, line.mask)
+            embedding, _ = self._embedder.run_on_mask(line.mask)
             similarities = compute_similarities(font_index, embedding, reading.text)
         with _time_stage("search", durations_ms):
             fitter = LineFitter(image, line)
             search = LineAlignment(fitter, font_index, similarities).create_search(
-                reading, typed_text
+                list_readings(self._reader, line, reading, typed_text), typed_text
             )
             if search is None:
                 return reading.text, []
@@ -96,7 +99,7 @@ class FontRecognizer:
     def render_overlay(
         self, image: NDArray[np.uint8], source: FontSource, text: str
     ) -> NDArray[np.uint8] | None:
-        """Return the coverage of `text` fitted to an RGB crop, or None if there is nothing to fit."""
+        """Return the coverage of `text` fitted to an RGB crop, or None if it cannot be fitted."""
         line = self._segmenter.find_line(image)
         if line is None:
             return None

@@ -65,6 +65,7 @@ class FontSearch:
         self._font_index = font_index
         self._similarities = similarities
         self._letters = letters
+        self.text = letters.text
         self._prior_costs = -SIMILARITY_WEIGHT * similarities
         self._prior_costs[leading_row] -= LEADER_BONUS
         self._spellings = list_case_variants(letters.text)

@@ -7,7 +7,7 @@ import numpy as np
 
 from typeloupe.recognition.evidence import Evidence, compute_features
 from typeloupe.recognition.fitting.refinement import GlyphFit
-from typeloupe.recognition.models import create_session
+from typeloupe.recognition.models import Model
 from typeloupe.recognition.retrieval import Candidate
 
 EXACT_MATCH_SCORE = 0.85
@@ -26,14 +26,13 @@ SCORES_BY_LOG_ODDS = {
 
 class Scorer:
     def __init__(self) -> None:
-        self._coarse_session = create_session("coarse_scorer")
-        self._final_session = create_session("final_scorer")
+        self._coarse_model = Model("coarse_scorer")
+        self._final_model = Model("final_scorer")
 
     def weigh_evidence(self, candidate: Candidate, fits: tuple[GlyphFit, ...]) -> Evidence:
         features = compute_features(candidate, fits)
-        session = self._coarse_session if len(fits) == 1 else self._final_session
-        (log_odds,) = session.run(None, {"features": np.array([features], dtype=np.float32)})
-        return Evidence(candidate, fits, features, log_odds.item())
+        model = self._coarse_model if len(fits) == 1 else self._final_model
+        return Evidence(candidate, fits, features, model.run_on_features(features).item())
 
 
 def convert_to_score(log_odds: float) -> float:

@@ -8,8 +8,9 @@ import numpy as np
 from numpy.typing import NDArray
 
 from typeloupe.recognition.geometry import Baseline, Coordinates, StripFrame
+from typeloupe.recognition.mask_cleanup import remove_fragments
 from typeloupe.recognition.model_format import STRIP_HEIGHT_PX, TEXT_HEIGHT_PX, WIDTH_MULTIPLE_PX
-from typeloupe.recognition.models import StripModel, apply_sigmoid
+from typeloupe.recognition.models import Model, apply_sigmoid
 
 MAX_PASS_COUNT = 4
 MAX_STRIP_WIDTH_PX = 3200
@@ -30,11 +31,12 @@ class TextLine:
     image: NDArray[np.uint8]  # (STRIP_HEIGHT_PX, width, 3)
     mask: NDArray[np.float32]  # (STRIP_HEIGHT_PX, width), the letters' coverage in 0-1
     background_color: tuple[float, ...]
+    baseline_confidence: float
 
 
 class LineSegmenter:
     def __init__(self) -> None:
-        self._model = StripModel("segmenter")
+        self._model = Model("segmenter")
 
     def find_line(self, crop: NDArray[np.uint8]) -> TextLine | None:
         """Return the line in an RGB crop, or None if it shows nothing like text.
@@ -47,16 +49,22 @@ class LineSegmenter:
         background_color = tuple(np.median(border, axis=0))
         for pass_index in range(MAX_PASS_COUNT):
             image = frame.extract_strip(crop, background_color)
-            mask, baseline_map = apply_sigmoid(self._model.compute_outputs(image)[0])
+            mask, baseline_map = apply_sigmoid(self._model.run_on_image(image)[0])
             rows, columns = np.nonzero(mask > FOREGROUND_THRESHOLD)
             if len(rows) < MIN_FOREGROUND_PIXEL_COUNT:
                 return None
             background_color = tuple(cv2.mean(image, (mask < 0.05).astype(np.uint8))[:3])
-            line = TextLine(frame, image, mask, background_color)
+            baseline = _fit_baseline(
+                baseline_map, frame, *frame.map_to_crop(columns + 0.5, rows + 0.5)
+            )
+            mask = remove_fragments(
+                mask, frame.trace_baseline(baseline), frame.find_outside_pixels(crop.shape)
+            )
+            confidence = float(baseline_map.max(axis=0)[columns].mean())
+            line = TextLine(frame, image, mask, background_color, confidence)
 
-            x, y = frame.map_to_crop(columns + 0.5, rows + 0.5)
-            baseline = _fit_baseline(baseline_map, frame, x, y)
-            along, below = baseline.map_from_crop(x, y)
+            rows, columns = np.nonzero(mask >= FOREGROUND_THRESHOLD * mask.max())
+            along, below = baseline.map_from_crop(*frame.map_to_crop(columns + 0.5, rows + 0.5))
             if np.ptp(below) < MIN_TEXT_HEIGHT_PX:
                 return None
             bounds = (along.min(), below.min(), along.max(), below.max())

@@ -20,7 +20,7 @@ from typeloupe.rendering.fonts import UNITS_PER_EM
 # Costs are negative log probabilities.
 RESIDUAL_COST = 20.0  # per unit of log residual
 RESIDUAL_FLOOR = 0.002
-GUESS_COST = 4.0  # of an edit that neither the reader nor the user proposed
+GUESS_COST = 6.0  # of an edit that neither the reader nor the user proposed
 TYPED_TEXT_COST = -1.0
 MAX_OPTION_COST = 4.5
 MAX_OPTION_COUNT = 4
@@ -28,7 +28,7 @@ MAX_TYPED_EDIT_COUNT = 6
 MAX_REPAIR_COUNT = 3
 GUESS_COUNT = 3
 OUTLIER_RATIO = 4.0  # of a misread glyph's error to the median glyph's
-MAX_RESPACED_RESIDUAL = 0.06
+MAX_TRUSTED_RESIDUAL = 0.08  # a font that fits worse is no authority on the text
 SPACE_THRESHOLDS = (0.25, 0.7)  # in the font's spaces: no space below, certainly one above
 
 
@@ -40,15 +40,15 @@ class Speller:
     text: str
     fit: GlyphFit
 
-    def correct_text(self, options: list[CharacterOptions], typed_text: str | None) -> None:
+    def correct_text(self, options: list[CharacterOptions]) -> None:
         self._try_reader_options(options)
-        self._repair_outliers()
-        self._restore_spaces()
-        if typed_text and not typed_text.isspace():
-            self._try_typed_text(typed_text)
+        if self.fit.typical_residual < MAX_TRUSTED_RESIDUAL:
+            self._repair_outliers()
+            self._restore_spaces()
 
     def _try_text(self, text: str, cost: float) -> bool:
         """Adopt `text` if it improves the fit by more than `cost`."""
+        text = " ".join(text.split())
         fit = self.fitter.fit_text(self.font_index.sources[self.row_index], text)
         if fit is None:
             return False
@@ -70,7 +70,7 @@ class Speller:
                 self._try_text(self.text[:index] + character + self.text[index + 1 :], cost)
 
     def _repair_outliers(self) -> None:
-        """Replace a glyph that fits far worse than the rest by the font's nearest letter, or drop it."""
+        """Drop a glyph that fits far worse than the rest, or take the font's nearest letter."""
         for _ in range(MAX_REPAIR_COUNT):
             errors = self.fit.glyph_errors
             if (
@@ -86,7 +86,7 @@ class Speller:
 
     def _restore_spaces(self) -> None:
         """Put spaces where a well-fitting font shows gaps; scripts hide them from the reader."""
-        if self.fit.residual > MAX_RESPACED_RESIDUAL or len(self.fit.line.glyph_ids) < 4:
+        if self.fit.residual > MAX_TRUSTED_RESIDUAL or len(self.fit.line.glyph_ids) < 4:
             return
         font = self.fit.line.font
         space_em = max(
@@ -100,13 +100,17 @@ class Speller:
         ):
             if text[index - 1] == " " and 1 + extra_space < SPACE_THRESHOLDS[0]:
                 text = text[: index - 1] + text[index:]
-            elif text[index - 1 : index + 1].isalpha() and extra_space > SPACE_THRESHOLDS[1]:
+            elif (
+                text[index - 1] != " "
+                and text[index].isalnum()
+                and extra_space > SPACE_THRESHOLDS[1]
+            ):
                 text = text[:index] + " " + text[index:]
         self._try_text(text, -GUESS_COST)
 
-    def _try_typed_text(self, typed_text: str) -> None:
+    def try_typed_text(self, typed_text: str) -> None:
         """The typed text may have mistakes of its own, so each difference is also tried alone."""
-        typed_line = splice_typed_text(self.text, " ".join(typed_text.split()))
+        typed_line = splice_typed_text(self.text, typed_text)
         edits = Levenshtein.editops(self.text, typed_line).as_list()
         for operation, index, typed_index in reversed(edits[:MAX_TYPED_EDIT_COUNT]):
             replacement = "" if operation == "delete" else typed_line[typed_index]

@@ -34,3 +34,11 @@ def load_font(source: FontSource) -> hb.Font:
     font.scale = (UNITS_PER_EM, UNITS_PER_EM)
     font.set_variations(dict(source.axis_values))
     return font
+
+
+def has_special_axes(font: hb.Font) -> bool:
+    """Tell whether a variable font is off its default in more than weight and italics."""
+    coordinates = zip(font.face.axis_infos, font.get_var_coords_normalized(), strict=False)
+    return any(
+        value != 0 and axis.tag not in ("wght", "ital", "slnt") for axis, value in coordinates
+    )

@@ -5,6 +5,7 @@ end to the other, as under perspective, so a wrong font cannot be bent into the 
 """
 
 from dataclasses import dataclass
+from statistics import median
 
 import numpy as np
 from numpy.typing import NDArray
@@ -49,6 +50,12 @@ class GlyphFit:
         return float(self.glyph_errors.sum() / self.glyph_energies.sum())
 
     @property
+    def typical_residual(self) -> float:
+        """The median glyph's residual, which a misread or damaged glyph does not change."""
+        energies = self.glyph_energies + 0.1 * self.glyph_energies.mean()
+        return float(median((self.glyph_errors / energies).tolist()))
+
+    @property
     def mismatch(self) -> float:
         """The residual, raised for a font that had to be faded and blurred to reach it."""
         return self.residual * self.blur_px * (1 + abs(self.spread_px) / 3) / min(1, self.gain)
@@ -61,7 +68,7 @@ def refine_glyphs(
     shear: float,
     step_count: int,
 ) -> GlyphFit:
-    """Improve `transforms`, which are in strip pixels. `shear` is the lean of the target's strokes."""
+    """Improve `transforms`, in strip pixels. `shear` is the lean of the target's strokes."""
     transforms = transforms * target.zoom
     basis = _create_basis(transforms[:, 0, 2])
     flat_basis = basis.reshape(-1, basis.shape[2])
