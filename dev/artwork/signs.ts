@@ -45,11 +45,11 @@ export function drawCargoCrate(): Picture {
   );
   return drawSurface(
     '#E3AB22',
-    `<path d="M0 300H1200M0 600H1200" stroke="#6B4E10" stroke-width="7" />
+    `<path d="M0 322H1200M0 578H1200" stroke="#6B4E10" stroke-width="7" />
     ${nails.join('')}
-    ${drawText('THIS SIDE UP', 600, 224, caption)}
+    ${drawText('THIS SIDE UP', 600, 270, caption)}
     ${drawText('CARGO 47', 600, 507, { font: 'saira-stencil-one', size: 164, color })}
-    ${drawText('NET 320 KG', 600, 714, caption)}
+    ${drawText('NET 320 KG', 600, 668, caption)}
     ${drawTexture('grain', '0.003 0.09', 0.24)}`,
   );
 }
@@ -58,10 +58,10 @@ export function drawConcertPoster(): Picture {
   const color = '#F4E9F7';
   return drawSurface(
     '#2B2350',
-    `<circle cx="600" cy="220" r="84" fill="#FF9A6B" />
-    <circle cx="640" cy="196" r="72" fill="#2B2350" />
+    `<circle cx="600" cy="268" r="62" fill="#FF9A6B" />
+    <circle cx="630" cy="250" r="53" fill="#2B2350" />
     ${drawText('Night Garden', 600, 482, { font: 'montserrat', weight: 700, size: 112, color })}
-    ${drawText('music under the stars', 600, 654, { font: 'playfair-display', isItalic: true, size: 60, color: '#FF9A6B' })}
+    ${drawText('music under the stars', 600, 630, { font: 'playfair-display', isItalic: true, size: 60, color: '#FF9A6B' })}
     ${drawTexture('grain', '0.5', 0.12)}`,
   );
 }

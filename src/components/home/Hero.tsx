@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasImportFailed } from '../../services/editor/editorState';
+import { useEditorState } from '../../services/editor/useEditorState';
 import { Text } from '../ui/Text';
 import { spacing, useAppTheme } from '../ui/theme';
 import { useIsShortScreen } from '../ui/useIsShortScreen';
@@ -13,14 +15,18 @@ export function Hero() {
   const { t } = useTranslation('home');
   const { dark } = useAppTheme();
   const isShortScreen = useIsShortScreen();
+  // On a short screen, the notice about a failed import takes the artwork's space.
+  const isArtworkHidden = useEditorState(hasImportFailed) && isShortScreen;
   return (
     <View style={styles.hero}>
-      <Image
-        source={dark ? DARK_ARTWORK : LIGHT_ARTWORK}
-        contentFit="contain"
-        alt=""
-        style={styles.artwork}
-      />
+      {!isArtworkHidden && (
+        <Image
+          source={dark ? DARK_ARTWORK : LIGHT_ARTWORK}
+          contentFit="contain"
+          alt=""
+          style={styles.artwork}
+        />
+      )}
       <Text variant={isShortScreen ? 'heading' : 'title'} role="heading">
         {t('headline')}
       </Text>

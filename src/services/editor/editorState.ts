@@ -46,3 +46,7 @@ export const INITIAL_EDITOR_STATE: EditorState = {
 export function getCropPlan({ session, selection }: EditorState): CropPlan | null {
   return session && selection && planCrop(session.photo.size, session.adjustment, selection);
 }
+
+export function hasImportFailed({ importState: { status } }: EditorState): boolean {
+  return status === 'permissionDenied' || status === 'unreadable' || status === 'tooLarge';
+}

@@ -33,6 +33,7 @@ export function ToolButton({ icon, label, isOn, onPress }: Props) {
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.xs,

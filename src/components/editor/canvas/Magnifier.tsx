@@ -1,11 +1,10 @@
-import { Circle, Group, Path, rect, rrect } from '@shopify/react-native-skia';
+import { Circle, Group, Path, rect, rrect, type SkPicture } from '@shopify/react-native-skia';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { Matrix } from '../../../services/images/geometry/matrix';
 import type { Point } from '../../../services/images/geometry/types';
 import { createViewport, mapToView } from '../../../services/images/geometry/viewport';
 import { darkTheme, spacing } from '../../ui/theme';
 import { PhotoLayer } from './PhotoLayer';
-import type { DisplayImage } from './useDisplayImage';
 import type { ViewportControls } from './useViewport';
 
 const RADIUS_PT = 52;
@@ -15,7 +14,7 @@ const ORIGIN = { x: 0, y: 0 };
 const CROSSHAIR_PATH = 'M-12 0H-3M3 0H12M0-12V-3M0 3V12';
 
 interface Props {
-  displayImage: DisplayImage;
+  picture: SkPicture;
   photoMatrix: DerivedValue<Matrix>;
   viewportControls: ViewportControls;
   /** Null hides the magnifier. */
@@ -23,7 +22,7 @@ interface Props {
 }
 
 /** Enlarges the image under a dragged handle, on the side of the canvas opposite the finger. */
-export function Magnifier({ displayImage, photoMatrix, viewportControls, target }: Props) {
+export function Magnifier({ picture, photoMatrix, viewportControls, target }: Props) {
   const { viewport, viewSize } = viewportControls;
   const { background, onSurface } = darkTheme.colors;
   const lens = rrect(
@@ -49,7 +48,7 @@ export function Magnifier({ displayImage, photoMatrix, viewportControls, target 
     <Group transform={transform}>
       <Circle c={ORIGIN} r={RADIUS_PT + 2} color={background} />
       <Group clip={lens}>
-        <PhotoLayer displayImage={displayImage} photoMatrix={photoMatrix} viewport={lensViewport} />
+        <PhotoLayer picture={picture} photoMatrix={photoMatrix} viewport={lensViewport} />
       </Group>
       <Circle c={ORIGIN} r={RADIUS_PT} color={onSurface} style="stroke" strokeWidth={3} />
       <Path

@@ -17,7 +17,7 @@ import { ShapeOutline } from './ShapeOutline';
 import { createMoveHandlers, useAccessibilityActions } from './useAccessibilityActions';
 import type { ActionHandlers } from './useAccessibilityActions';
 import { useCanvasGesture, type EditableShape } from './useCanvasGesture';
-import { useDisplayImage } from './useDisplayImage';
+import { usePhotoPicture } from './usePhotoPicture';
 import type { ViewportControls } from './useViewport';
 import { useViewRect } from './useViewRect';
 
@@ -43,7 +43,7 @@ export function PhotoCanvas(props: Props) {
   const { photo, photoMatrix, viewportControls, shape, overlay, message, children } = props;
   const { content, viewSize, viewport, zoomView, panView } = viewportControls;
   const { t } = useTranslation('editor');
-  const { data: displayImage, isPending, isError } = useDisplayImage(photo);
+  const { data: picture, isPending, isError } = usePhotoPicture(photo);
   const { gesture, draggedCorner } = useCanvasGesture(viewportControls, shape);
   const contentRect = useViewRect(content, viewport);
   const messageStyle = useAnimatedStyle(() => ({ opacity: draggedCorner.get() ? 0 : 1 }));
@@ -65,19 +65,15 @@ export function PhotoCanvas(props: Props) {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <View role="img" aria-label={t('photo')} style={styles.fill} {...actionProps}>
-            {displayImage && (
+            {picture && (
               <Canvas style={styles.fill}>
                 <Group clip={contentRect}>
-                  <PhotoLayer
-                    displayImage={displayImage}
-                    photoMatrix={photoMatrix}
-                    viewport={viewport}
-                  />
+                  <PhotoLayer picture={picture} photoMatrix={photoMatrix} viewport={viewport} />
                   {overlay}
                 </Group>
                 <ShapeOutline quad={shape.quad} viewport={viewport} />
                 <Magnifier
-                  displayImage={displayImage}
+                  picture={picture}
                   photoMatrix={photoMatrix}
                   viewportControls={viewportControls}
                   target={draggedCorner}

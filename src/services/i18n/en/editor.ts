@@ -31,7 +31,7 @@ export const editor = {
     height: '{{heightPx}} px tall',
     warning: {
       tooSmall: 'Text too small for reliable matching',
-      tooNarrow: 'Too narrow – select more letters of one line',
+      tooNarrow: 'Too narrow – select more letters',
       outsidePhoto: 'Move the selection onto the photo',
     },
     zoomToSelection: 'Zoom to selection',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createDefaultCorners } from '../../../../src/services/images/geometry/correction';
 import { MAX_CROP_SIDE_PX, planCrop } from '../../../../src/services/images/geometry/cropPlan';
 import type { Rectangle } from '../../../../src/services/images/geometry/types';
