@@ -31,7 +31,7 @@ def main(corpus_directory: Path) -> None:
 
 
 def find_components(grids: NDArray[np.float32]) -> NDArray[np.float64]:
-    """Return (grid_size, SHAPE_SIZE) components for one character's (font_count, grid_size) grids."""
+    """Return (grid_size, SHAPE_SIZE) components for (font_count, grid_size) grids."""
     variances, directions = (
         values[..., ::-1][..., :SHAPE_SIZE] for values in np.linalg.eigh(np.cov(grids.T))
     )

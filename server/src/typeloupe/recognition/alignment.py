@@ -4,7 +4,8 @@ Measuring letters needs a fitted font, and finding a font needs measured letters
 nearest fonts start the loop, and each better font divides and spells the line better.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
 
 import numpy as np
 from numpy.typing import NDArray
@@ -20,10 +21,28 @@ FIRST_FONT_COUNT = 2
 ROUNDS = ((4, 0), (5, 8), (10, 20), (4, 0))
 # A fit at least this good divides the letters well enough to need no further search.
 SUFFICIENT_RESIDUAL = 0.07
-REQUIRED_MISMATCH_RATIO = 0.8  # for a later reading to replace the first
+REQUIRED_MISMATCH_RATIO = 0.8  # for a later alignment to replace an earlier one
 
 
-class LineAlignment:
+@dataclass(frozen=True)
+class Alignment:
+    leader: Speller  # the best-fitting font, with its text and fitter
+    search: FontSearch
+
+
+def choose_alignment(alignments: Iterable[Alignment]) -> Alignment | None:
+    """Take later alignments only while no font fits well, and prefer the earlier ones."""
+    best = None
+    for alignment in alignments:
+        mismatch = alignment.leader.fit.mismatch
+        if best is None or mismatch < REQUIRED_MISMATCH_RATIO * best.leader.fit.mismatch:
+            best = alignment
+        if best.leader.fit.residual < SUFFICIENT_RESIDUAL:
+            break
+    return best
+
+
+class LineAligner:
     def __init__(
         self, fitter: LineFitter, font_index: FontIndex, similarities: NDArray[np.float32]
     ) -> None:
@@ -32,28 +51,17 @@ class LineAlignment:
         self._similarities = similarities
         self._embedded_rows = find_lowest(-similarities, max(count for _, count in ROUNDS)).tolist()
 
-    def create_search(self, readings: Iterable[Reading], typed_text: str) -> FontSearch | None:
-        """Return the search for the settled text, or None if no font draws any reading.
-
-        Later `readings` are consumed only while no font fits well.
-        """
-        results: dict[str, tuple[Speller, FontSearch]] = {}
+    def align_readings(self, readings: Iterable[Reading], typed_text: str) -> Iterator[Alignment]:
+        """Yield an alignment for each distinct reading that a font can draw."""
+        tried_texts = set()
         for reading in readings:
-            if reading.text not in results and (result := self._align_reading(reading)):
-                results[reading.text] = result
-                if result[0].fit.residual < SUFFICIENT_RESIDUAL:
-                    break
-        if not results:
-            return None
-        (leader, search), *others = results.values()
-        for other_leader, other_search in others:
-            if other_leader.fit.mismatch < REQUIRED_MISMATCH_RATIO * leader.fit.mismatch:
-                leader, search = other_leader, other_search
-        if typed_text:
-            leader.try_typed_text(typed_text)
-        return search if search.text == leader.text else self._search_letters(leader)
+            if reading.text not in tried_texts and (
+                alignment := self._align_reading(reading, typed_text)
+            ):
+                yield alignment
+            tried_texts.add(reading.text)
 
-    def _align_reading(self, reading: Reading) -> tuple[Speller, FontSearch] | None:
+    def _align_reading(self, reading: Reading, typed_text: str) -> Alignment | None:
         embedded = [(row, reading.text) for row in self._embedded_rows]
         leader = self._find_leader(embedded[:FIRST_FONT_COUNT])
         if leader is None:
@@ -70,7 +78,11 @@ class LineAlignment:
             if leader.fit.residual < SUFFICIENT_RESIDUAL:
                 break
         leader.correct_text(reading.options)
-        return leader, search
+        if typed_text:
+            leader.try_typed_text(typed_text)
+        return Alignment(
+            leader, search if search.text == leader.text else self._search_letters(leader)
+        )
 
     def _find_leader(self, rows_and_texts: list[tuple[int, str]]) -> Speller | None:
         spellers = [

@@ -5,12 +5,12 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from typeloupe.recognition.fitting.parameters import derive_fit_parameters, measure_letter_gaps
+from typeloupe.recognition.fitting.parameters import measure_fit_parameters, measure_letter_gaps
 from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.retrieval import Candidate
 from typeloupe.rendering.fonts import has_special_axes
 
-RESIDUAL_FLOOR = 0.001
+RESIDUAL_FLOOR = 0.0005
 
 
 @dataclass(frozen=True)
@@ -26,7 +26,7 @@ class Evidence:
 def compute_features(candidate: Candidate, fits: tuple[GlyphFit, ...]) -> list[float]:
     """Return two values that describe the crop, then values that grow as the match gets worse."""
     shape_fit = fits[:2][-1]
-    parameters = derive_fit_parameters(shape_fit, candidate.text)
+    parameters = measure_fit_parameters(shape_fit, candidate.text)
     gap_deviations = np.abs(
         measure_letter_gaps(shape_fit, candidate.text) - parameters.letter_spacing_em
     )
@@ -36,10 +36,10 @@ def compute_features(candidate: Candidate, fits: tuple[GlyphFit, ...]) -> list[f
         -candidate.similarity,
         candidate.letterform_cost,
         float(has_special_axes(shape_fit.line.font)),
-        math.log(0.003 + np.minimum(gap_deviations, 0.08).mean()),
-        math.log(0.02 + abs(parameters.letter_spacing_em)),
-        math.log(0.05 + abs(math.log(max(parameters.width_scale, 0.1)))),
-        math.log(4 + abs(parameters.slant_deg)),
+        math.log(0.001 + np.minimum(gap_deviations, 0.08).mean()),
+        math.log(0.003 + abs(parameters.letter_spacing_em)),
+        math.log(0.02 + abs(math.log(max(parameters.width_scale, 0.1)))),
+        math.log(3 + abs(parameters.slant_deg)),
         math.log(shape_fit.mismatch / shape_fit.residual),
     ]
     for fit in fits:

@@ -7,6 +7,7 @@ from numpy.typing import NDArray
 
 from typeloupe.recognition.evidence import Evidence
 from typeloupe.recognition.types import FontIndex
+from typeloupe.rendering.fonts import has_special_axes, load_font
 from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
 from typeloupe.rendering.shaping import ShapedLine
 

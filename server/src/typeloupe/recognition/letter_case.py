@@ -3,6 +3,8 @@
 import re
 import string
 
+from rapidfuzz.distance import Levenshtein
+
 # Only ASCII letters change, so that a text keeps its length.
 LOWER_CASE = str.maketrans(string.ascii_uppercase, string.ascii_lowercase)
 UPPER_CASE = str.maketrans(string.ascii_lowercase, string.ascii_uppercase)
@@ -18,3 +20,12 @@ def list_case_variants(text: str) -> list[str]:
         for pattern in (r"(?<!\S)[a-z]", r"^[a-z]")
     )
     return list(dict.fromkeys([text, text.translate(UPPER_CASE), title, sentence, lower]))
+
+
+def copy_case(model_text: str, text: str) -> str:
+    """Return `text` with the case of `model_text`, wherever the two have the same letters."""
+    characters = list(text)
+    edits = Levenshtein.editops(model_text.translate(LOWER_CASE), text.translate(LOWER_CASE))
+    for block in edits.as_matching_blocks():
+        characters[block.b : block.b + block.size] = model_text[block.a : block.a + block.size]
+    return "".join(characters)

@@ -7,16 +7,19 @@ from contextlib import contextmanager
 import numpy as np
 from numpy.typing import NDArray
 
-from typeloupe.recognition.alignment import LineAlignment
+from typeloupe.recognition.alignment import Alignment, LineAligner, choose_alignment
 from typeloupe.recognition.comparison import CandidateComparison
 from typeloupe.recognition.evidence import Evidence
 from typeloupe.recognition.fitting.fitter import LineFitter
-from typeloupe.recognition.fitting.parameters import derive_fit_parameters
+from typeloupe.recognition.fitting.parameters import measure_fit_parameters, round_fit_parameters
 from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.grouping import FontGroup, group_fonts
+from typeloupe.recognition.hollow_letters import fill_hollow_letters
+from typeloupe.recognition.letter_case import copy_case
 from typeloupe.recognition.models import Model
 from typeloupe.recognition.overlay import draw_overlay
 from typeloupe.recognition.reading import TextReader
+from typeloupe.recognition.rereading import list_readings
 from typeloupe.recognition.retrieval import compute_similarities
 from typeloupe.recognition.runtime import prepare_runtime
 from typeloupe.recognition.scoring import Scorer, convert_to_score
@@ -78,23 +81,38 @@ class FontRecognizer:
         if content == Content.NO_TEXT:
             return "", []
 
-        with _time_stage("embed", durations_ms):
-            embedding, _ = self._embedder.run_on_mask(line.mask)
-            similarities = compute_similarities(font_index, embedding, reading.text)
         with _time_stage("search", durations_ms):
-            fitter = LineFitter(image, line)
-            search = LineAlignment(fitter, font_index, similarities).create_search(
-                list_readings(self._reader, line, reading, typed_text), typed_text
+            alignment = choose_alignment(
+                self._list_alignments(image, line, reading, font_index, typed_text)
             )
-            if search is None:
+            if alignment is None:
                 return reading.text, []
-            candidates = search.select_candidates(eligible_rows)
+            candidates = alignment.search.select_candidates(eligible_rows)
         with _time_stage("compare", durations_ms):
-            nearest = search.nearest_candidates[:NEAREST_CANDIDATE_COUNT]
-            ranking = CandidateComparison(fitter, self._scorer, font_index).compare_fully(
-                candidates, nearest
+            comparison = CandidateComparison(alignment.leader.fitter, self._scorer, font_index)
+            ranking = comparison.compare_fully(candidates, alignment.search.nearest_candidates)
+        # Only the crop's own font shows which case was typed.
+        is_exact = bool(ranking) and ranking[0].log_odds >= 0
+        return ranking[0].candidate.text if is_exact else copy_case(
+            reading.text, alignment.leader.text
+        ), ranking
+
+    def _list_alignments(
+        self,
+        image: NDArray[np.uint8],
+        line: TextLine,
+        reading: Reading,
+        font_index: FontIndex,
+        typed_text: str,
+    ) -> Iterator[Alignment]:
+        """Yield alignments of the line as it is, then with its outlines filled."""
+        for variant in filter(None, (line, fill_hollow_letters(line))):
+            embedding, _ = self._embedder.run_on_mask(variant.mask)
+            similarities = compute_similarities(font_index, embedding, reading.text)
+            aligner = LineAligner(LineFitter(image, variant), font_index, similarities)
+            yield from aligner.align_readings(
+                list_readings(self._reader, variant, reading, typed_text), typed_text
             )
-        return (ranking[0].candidate if ranking else nearest[0]).text, ranking
 
     def render_overlay(
         self, image: NDArray[np.uint8], source: FontSource, text: str
@@ -114,13 +132,12 @@ class FontRecognizer:
 def _create_match(group: FontGroup) -> FontMatch:
     leader, *equivalents = group.row_indices
     fit, text = group.evidence.fits[:2][-1], group.evidence.candidate.text
+    parameters = round_fit_parameters(measure_fit_parameters(fit, text))
     return FontMatch(
         row_index=leader,
         score=convert_to_score(group.evidence.log_odds),
         equivalent_row_indices=tuple(equivalents),
-        fit_parameters=derive_fit_parameters(fit, text)
-        if fit.residual < MAX_FITTED_RESIDUAL
-        else None,
+        fit_parameters=parameters if fit.residual < MAX_FITTED_RESIDUAL else None,
     )
 
 

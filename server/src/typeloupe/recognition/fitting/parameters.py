@@ -32,15 +32,22 @@ def measure_letter_gaps(fit: GlyphFit, text: str) -> NDArray[np.float64]:
     return measure_all_gaps(fit)[is_in_word]
 
 
-def derive_fit_parameters(fit: GlyphFit, text: str) -> FitParameters:
+def measure_fit_parameters(fit: GlyphFit, text: str) -> FitParameters:
     (scale_x, shear_x), (shear_y, scale_y) = fit.transforms[:, :, :2].mean(axis=0).tolist()
-    letter_spacing_em = median(measure_letter_gaps(fit, text).tolist())
-    width_scale = scale_x / scale_y
-    slant_deg = -math.degrees(math.atan2(shear_x, scale_y) + math.atan2(shear_y, scale_x))
     return FitParameters(
-        letter_spacing_em=round(_suppress_noise(letter_spacing_em, MIN_LETTER_SPACING_EM), 3),
-        width_scale=round(1 + _suppress_noise(width_scale - 1, MIN_WIDTH_CHANGE), 3),
-        slant_deg=round(_suppress_noise(slant_deg, MIN_SLANT_DEG), 1),
+        letter_spacing_em=median(measure_letter_gaps(fit, text).tolist()),
+        width_scale=scale_x / scale_y,
+        slant_deg=-math.degrees(math.atan2(shear_x, scale_y) + math.atan2(shear_y, scale_x)),
+    )
+
+
+def round_fit_parameters(parameters: FitParameters) -> FitParameters:
+    return FitParameters(
+        letter_spacing_em=round(
+            _suppress_noise(parameters.letter_spacing_em, MIN_LETTER_SPACING_EM), 3
+        ),
+        width_scale=round(1 + _suppress_noise(parameters.width_scale - 1, MIN_WIDTH_CHANGE), 3),
+        slant_deg=round(_suppress_noise(parameters.slant_deg, MIN_SLANT_DEG), 1),
     )
 
 
