@@ -9,6 +9,7 @@ from typeloupe.recognition.retrieval import Candidate
 from typeloupe.recognition.scoring import Scorer
 from typeloupe.recognition.types import FontIndex
 
+CONTENDER_COUNT = 10
 FINALIST_COUNT = 5
 FINALIST_MARGIN = 5.0  # in log odds, below the best coarse fit
 TIE_MARGIN = 0.01
@@ -40,7 +41,7 @@ class CandidateComparison:
         `nearest` are the best candidates of the whole catalog. They alone set the threshold for
         finalists, so that a font is examined, and scored, alike in every category.
         """
-        leaders = self.compare_coarsely(nearest)[:FINALIST_COUNT]
+        leaders = self.compare_coarsely(nearest[:CONTENDER_COUNT])[:FINALIST_COUNT]
         threshold = (
             max(leaders[-1].log_odds - TIE_MARGIN, leaders[0].log_odds - FINALIST_MARGIN)
             if leaders

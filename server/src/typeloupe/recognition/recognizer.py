@@ -18,18 +18,17 @@ from typeloupe.recognition.hollow_letters import fill_hollow_letters
 from typeloupe.recognition.letter_case import copy_case
 from typeloupe.recognition.models import Model
 from typeloupe.recognition.overlay import draw_overlay
-from typeloupe.recognition.reading import TextReader
+from typeloupe.recognition.reading import Reading, TextReader
 from typeloupe.recognition.rereading import list_readings
 from typeloupe.recognition.retrieval import compute_similarities
 from typeloupe.recognition.runtime import prepare_runtime
 from typeloupe.recognition.scoring import Scorer, convert_to_score
 from typeloupe.recognition.screening import Content, ContentScreener
-from typeloupe.recognition.segmentation import LineSegmenter
+from typeloupe.recognition.segmentation import LineSegmenter, TextLine
 from typeloupe.recognition.types import FontIndex, FontMatch, NoLatinGlyphsError, Recognition
 from typeloupe.rendering.fonts import FontSource
 
 MAX_MATCH_COUNT = 31
-NEAREST_CANDIDATE_COUNT = 10
 MAX_FITTED_RESIDUAL = 0.4  # the parameters of a worse fit mean nothing
 
 
