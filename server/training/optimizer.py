@@ -45,7 +45,8 @@ class KernelMuon(torch.optim.Optimizer):
 
 
 def create_optimizers(networks: nn.Module) -> list[torch.optim.Optimizer]:
-    kernels, others = [], []
+    kernels: list[Tensor] = []
+    others: list[Tensor] = []
     for parameter in networks.parameters():
         if parameter.requires_grad:
             is_hidden_kernel = parameter.ndim == 4 and min(parameter.shape[:2]) > 8

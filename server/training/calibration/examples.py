@@ -61,7 +61,7 @@ def generate_rankings(
 ) -> Iterator[tuple[CorpusFont, list[Example]]]:
     """Yield a crop's font and its candidates, endlessly. Copies of a design count once."""
     randomness, recognizer = Randomness(seed), FontRecognizer()
-    styles_by_design = defaultdict(list)
+    styles_by_design: dict[bytes, list[CorpusFont]] = defaultdict(list)
     for _, styles in groupby(corpus.fonts, key=lambda font: font.family):
         first, *others = styles
         design = (

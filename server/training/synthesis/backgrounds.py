@@ -51,7 +51,7 @@ def sample_texture(
     center = (randomness.uniform(0, texture.shape[1]), randomness.uniform(0, texture.shape[0]))
     angle_deg = randomness.choice([0, 0, 90, randomness.uniform(0, 360)])
     matrix = cv2.getRotationMatrix2D(center, angle_deg, randomness.sample_log_uniform(0.35, 3))
-    matrix[:, 2] += (shape[1] / 2 - center[0], shape[0] / 2 - center[1])
+    matrix[:, 2] += np.array(shape[::-1]) / 2 - center
     patch = cv2.warpAffine(texture, matrix, shape[::-1], borderMode=cv2.BORDER_REFLECT)
     return np.array(cv2.split(patch), dtype=np.float32) / np.float32(255)
 

@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-Coordinates = NDArray[np.float64]
+Coordinates = NDArray[np.floating]
 
 
 @dataclass(frozen=True)

@@ -15,7 +15,7 @@ EDGE_KERNEL = np.ones((5, 5), dtype=np.uint8)
 
 
 def remove_fragments(
-    mask: NDArray[np.float32], baseline_rows: NDArray[np.float64], is_outside: NDArray[np.bool_]
+    mask: NDArray[np.float32], baseline_rows: NDArray[np.floating], is_outside: NDArray[np.bool_]
 ) -> NDArray[np.float32]:
     """Return the mask without haze, and without detached strokes that are not accents or dots.
 
@@ -23,9 +23,10 @@ def remove_fragments(
     the crop's edge.
     """
     stroke_value = float((mask**3).sum() / (mask**2).sum())
-    stroke_count, strokes = cv2.connectedComponents(
+    stroke_count, components = cv2.connectedComponents(
         (mask > STROKE_LEVEL * stroke_value).view(np.uint8)
     )
+    strokes = np.asarray(components, np.int32)
     rows, columns = np.nonzero(strokes)
     labels, values = strokes[rows, columns], mask[rows, columns]
     heights = baseline_rows[columns] - rows
@@ -55,7 +56,7 @@ def remove_fragments(
     return np.asarray(mask * cv2.dilate(is_kept[strokes].view(np.uint8), EDGE_KERNEL), np.float32)
 
 
-def _measure_core_height(heights: NDArray[np.float64], values: NDArray[np.float32]) -> int:
+def _measure_core_height(heights: NDArray[np.floating], values: NDArray[np.float32]) -> int:
     profile = np.bincount(heights.clip(0).astype(np.intp), values * (heights > 0), minlength=8)
     # The maximum over a window bridges the gaps of stencil, striped and dotted letters.
     window = max(3, len(profile) // 6)

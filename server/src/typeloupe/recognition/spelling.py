@@ -111,13 +111,12 @@ class Speller:
     def try_typed_text(self, typed_text: str) -> None:
         """The typed text may have mistakes of its own, so each difference is also tried alone."""
         typed_line = splice_typed_text(self.text, typed_text)
-        edits = Levenshtein.editops(self.text, typed_line).as_list()
-        for operation, index, typed_index in reversed(edits[:MAX_TYPED_EDIT_COUNT]):
-            replacement = "" if operation == "delete" else typed_line[typed_index]
-            self._try_text(
-                self.text[:index] + replacement + self.text[index + (operation != "insert") :],
-                TYPED_TEXT_COST,
-            )
+        edits = list(Levenshtein.editops(self.text, typed_line))
+        for edit in reversed(edits[:MAX_TYPED_EDIT_COUNT]):
+            replacement = "" if edit.tag == "delete" else typed_line[edit.dest_pos]
+            end = edit.src_pos if edit.tag == "insert" else edit.src_pos + 1
+            proposal = self.text[: edit.src_pos] + replacement + self.text[end:]
+            self._try_text(proposal, TYPED_TEXT_COST)
         self._try_text(typed_line, TYPED_TEXT_COST)
 
     def _measure_residual(self, text: str) -> float:
