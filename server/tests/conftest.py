@@ -16,9 +16,6 @@ from typeloupe.database_admin import create_temporary_database
 from typeloupe.matches import tasks
 from typeloupe.settings import DevelopmentSettings
 
-# The fault suite is slow and needs Redis, so it runs only when named: `npm run test:faults`.
-collect_ignore = ["faults"]
-
 hypothesis_settings.register_profile(
     "seeded",
     database=None,

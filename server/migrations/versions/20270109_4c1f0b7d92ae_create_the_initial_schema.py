@@ -79,6 +79,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_uploads")),
     )
+    # PNG is compressed already, and PostgreSQL's own attempt doubles the time of a large insert.
+    op.execute("ALTER TABLE uploads ALTER COLUMN crop SET STORAGE EXTERNAL")
     op.create_index(op.f("ix_uploads_created_at"), "uploads", ["created_at"], unique=False)
     op.create_index(op.f("ix_uploads_device_id"), "uploads", ["device_id"], unique=False)
     op.create_table(

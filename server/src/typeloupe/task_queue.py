@@ -100,7 +100,7 @@ def count_queued_tasks() -> int:
         return int(celery_app.backend.client.llen(QUEUE_NAME))
 
 
-def require_queue_capacity() -> None:
+def _require_queue_capacity() -> None:
     queued_task_count = count_queued_tasks()
     max_queued_tasks = get_settings().max_queued_tasks
     if queued_task_count >= max_queued_tasks:
@@ -111,6 +111,7 @@ def require_queue_capacity() -> None:
 
 def run_task(task: "Task[[int], None]", job_id: int) -> None:
     """Enqueue `task` and wait for it. A task that outlives the wait expires without running."""
+    _require_queue_capacity()
     timeout_seconds = get_settings().task_timeout_seconds
     with _translate_celery_errors():
         result = task.apply_async((job_id,), expires=timeout_seconds)

@@ -16,7 +16,7 @@ from sqlalchemy import delete, func, insert, literal, select, update
 from typeloupe.database import db
 from typeloupe.errors import UploadNotFoundError
 from typeloupe.matches.models import Job
-from typeloupe.task_queue import require_queue_capacity, run_task
+from typeloupe.task_queue import run_task
 from typeloupe.uploads.models import Upload
 
 # Longer than any request waits, so only a crash or a database outage leaves such a job.
@@ -27,7 +27,6 @@ def run_job(
     task: "Task[[int], None]", device_id: UUID, upload_key: str, parameters: BaseModel
 ) -> bytes:
     """Run `task` on one of the device's uploads, and return the job's result."""
-    require_queue_capacity()
     job_id = _create_job(device_id, upload_key, parameters)
     try:
         run_task(task, job_id)

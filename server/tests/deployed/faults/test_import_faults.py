@@ -4,8 +4,8 @@ import subprocess
 import sys
 
 from benchmarks.processes import wait_until
-from tests.deployed_service import fetch_column
-from tests.faults.expectations import assert_recovery
+from tests.deployed.faults.expectations import assert_recovery
+from tests.deployed.service import fetch_column
 from tests.font_factory import list_starter_fonts
 from typeloupe.settings import REPOSITORY_DIRECTORY
 

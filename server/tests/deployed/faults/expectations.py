@@ -1,7 +1,7 @@
 """What every fault test expects. The client itself fails any request that takes over 20 s."""
 
 from benchmarks.processes import wait_until
-from tests.deployed_service import CROP_FAMILY
+from tests.deployed.service import CROP_FAMILY
 
 
 def assert_unavailable(response):

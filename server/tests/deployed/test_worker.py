@@ -5,7 +5,7 @@ from itertools import takewhile
 import pytest
 from redis import Redis
 
-from tests.deployed_service import (
+from tests.deployed.service import (
     CROP_FAMILY,
     CROP_TEXT,
     deploy_small_catalog,
@@ -39,17 +39,6 @@ def deployment(database_url, tmp_path_factory):
     directory = tmp_path_factory.mktemp("deployment")
     with deploy_small_catalog(directory, database_url, BROKER_URL) as deployment:
         yield deployment
-
-
-@pytest.fixture
-def client(deployment):
-    with deployment.create_client() as client:
-        yield client
-
-
-@pytest.fixture
-def upload_key(client):
-    return client.create_upload(render_crop_png())
 
 
 @pytest.fixture

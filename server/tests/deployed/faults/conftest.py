@@ -9,8 +9,8 @@ from tempfile import TemporaryDirectory
 import pytest
 
 from benchmarks.deployment import RedisServer
-from tests.deployed_service import deploy_small_catalog, render_crop_png
-from tests.faults.postgres_server import PostgresServer
+from tests.deployed.faults.postgres_server import PostgresServer
+from tests.deployed.service import deploy_small_catalog
 from typeloupe.database_admin import create_temporary_database
 
 
@@ -38,14 +38,3 @@ def deployment(database_url, redis, tmp_path_factory):
     directory = tmp_path_factory.mktemp("deployment")
     with deploy_small_catalog(directory, database_url, redis.url) as deployment:
         yield deployment
-
-
-@pytest.fixture
-def client(deployment):
-    with deployment.create_client() as client:
-        yield client
-
-
-@pytest.fixture
-def upload_key(client):
-    return client.create_upload(render_crop_png())

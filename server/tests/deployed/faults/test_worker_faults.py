@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from tests.deployed_service import fetch_column, suspend_match
-from tests.faults.expectations import assert_recovery, assert_unavailable
+from tests.deployed.faults.expectations import assert_recovery, assert_unavailable
+from tests.deployed.service import fetch_column, suspend_match
 from typeloupe.settings import Settings
 
 MAX_QUEUED_TASKS = Settings.model_fields["max_queued_tasks"].default
@@ -21,8 +21,8 @@ def test_process_killed_during_a_match_is_replaced(deployment, database_url, cli
 
 def test_worker_killed_during_a_match_gives_503(deployment, database_url, client, upload_key):
     with suspend_match(database_url, client, upload_key) as future_response:
-        deployment.worker.kill()
-    deployment.worker.start()
+        deployment.worker.kill_process()
+    deployment.worker.start_process()
 
     assert_unavailable(future_response.result())
     assert_recovery(client, upload_key)

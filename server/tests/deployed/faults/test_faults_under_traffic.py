@@ -5,7 +5,7 @@ from threading import Event
 import pytest
 
 from benchmarks.processes import wait_until
-from tests.deployed_service import fetch_column, render_crop_png
+from tests.deployed.service import fetch_column, render_crop_png
 
 CLIENT_COUNT = 6
 REQUEST_INTERVAL_SECONDS = 0.05

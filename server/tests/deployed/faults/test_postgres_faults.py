@@ -1,11 +1,11 @@
-from tests.deployed_service import render_crop_png, suspend_match
-from tests.faults.expectations import assert_recovery, assert_unavailable
+from tests.deployed.faults.expectations import assert_recovery, assert_unavailable
+from tests.deployed.service import render_crop_png, suspend_match
 
 
 def test_restart_during_a_match_gives_503(postgres, database_url, client, upload_key):
     with suspend_match(database_url, client, upload_key) as future_response:
-        postgres.stop()
-    postgres.start()
+        postgres.stop_process()
+    postgres.start_process()
 
     assert_unavailable(future_response.result())
     assert_recovery(client, upload_key)
@@ -27,7 +27,7 @@ def test_every_endpoint_gives_503_during_an_outage(postgres, client, upload_key)
 
 def test_worker_that_starts_during_an_outage_recovers(postgres, deployment, client, upload_key):
     with postgres.cause_outage():
-        deployment.worker.stop()
-        deployment.worker.start()
+        deployment.worker.stop_process()
+        deployment.worker.start_process()
 
     assert_recovery(client, upload_key)

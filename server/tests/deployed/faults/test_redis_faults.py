@@ -1,11 +1,11 @@
-from tests.deployed_service import render_crop_png, suspend_match
-from tests.faults.expectations import assert_recovery, assert_unavailable
+from tests.deployed.faults.expectations import assert_recovery, assert_unavailable
+from tests.deployed.service import render_crop_png, suspend_match
 
 
 def test_stop_during_a_match_gives_503(redis, database_url, client, upload_key):
     with suspend_match(database_url, client, upload_key) as future_response:
-        redis.stop()
-    redis.start()
+        redis.stop_process()
+    redis.start_process()
 
     assert_unavailable(future_response.result())
     assert_recovery(client, upload_key)
