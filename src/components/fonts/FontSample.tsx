@@ -8,8 +8,6 @@ import type { FontMatch } from '../../services/search/fontMatch';
 import { Text } from '../ui/Text';
 import { useAppTheme } from '../ui/theme';
 
-const CROSS_DISSOLVE_MS = 100;
-
 interface Props extends Omit<Sample, 'fontId'> {
   font: FontMatch;
 }
@@ -33,7 +31,6 @@ export function FontSample({ font, ...sample }: Props) {
           contentPosition="left"
           // A disk cache would keep the user's text after its identification is deleted.
           cachePolicy="memory"
-          transition={CROSS_DISSOLVE_MS}
           onError={reportFailure}
           style={StyleSheet.absoluteFill}
         />

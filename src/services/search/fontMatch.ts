@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 const EXACT_MATCH_MIN_SCORE = 0.85;
+/** In floating point, 0.57 × 100 is just under 57. */
+const ROUNDING_TOLERANCE = 1e-6;
 
 const licenseSchema = z.enum(['free', 'freemium', 'commercial', 'google']);
 
@@ -36,5 +38,5 @@ export function isExactMatch(topMatch: FontMatch): boolean {
 
 /** Rounds down, so that a closest match never reads as the exact-match threshold. */
 export function formatScore(score: number): string {
-  return `${Math.floor(score * 100 + 1e-6)}%`;
+  return `${Math.floor(score * 100 + ROUNDING_TOLERANCE)}%`;
 }
