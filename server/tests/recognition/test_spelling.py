@@ -19,7 +19,7 @@ def create_speller(catalog, misread_text):
 def test_the_font_corrects_a_misreading(catalog, misread_text):
     speller = create_speller(catalog, misread_text)
 
-    speller.correct_text(options=[])
+    speller.correct_text([{character: 0.8} for character in misread_text])
 
     assert speller.text == TEXT
 

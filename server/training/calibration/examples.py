@@ -15,8 +15,8 @@ from training.synthesis.crops import generate_crop
 from training.synthesis.randomness import Randomness
 from training.synthesis.text import generate_latin_text
 from training.synthesis.typesetting import vary_weight
+from typeloupe.recognition.equivalence import NormalizedLine
 from typeloupe.recognition.evidence import Evidence, compute_features
-from typeloupe.recognition.grouping import has_same_letters
 from typeloupe.recognition.indexer import FontIndexer
 from typeloupe.recognition.recognizer import FontRecognizer
 from typeloupe.recognition.types import FontIndex, NoLatinGlyphsError
@@ -52,6 +52,7 @@ def create_font_index(sources: list[FontSource], family_names: list[str]) -> Fon
         letterforms=np.stack([descriptor.letterforms for descriptor in descriptors], axis=1),
         family_indices=np.unique(family_names, return_inverse=True)[1].astype(np.int32),
         precedences=np.arange(len(sources), dtype=np.int32),
+        log_priors=np.zeros(len(sources), dtype=np.float32),
         sources=sources,
     )
 
@@ -91,10 +92,13 @@ def _label_evidence(
 ) -> Example:
     candidate = evidence.candidate
     members = [listed_fonts[row] for row in candidate.row_indices]
-    lines = [shape_text(load_font(entry.source), candidate.text) for entry in (font, members[0])]
+    expected, actual = (
+        NormalizedLine(shape_text(load_font(entry.source), candidate.text))
+        for entry in (font, members[0])
+    )
     return Example(
         coarse_features=compute_features(candidate, evidence.fits[:1]),
         final_features=evidence.features if len(evidence.fits) > 1 else [],
         is_correct=any(member.family == font.family for member in members)
-        or has_same_letters(*lines),
+        or expected.has_same_letters(actual),
     )

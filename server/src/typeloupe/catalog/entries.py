@@ -12,6 +12,8 @@ from typeloupe.catalog.licenses import License
 
 EARLIEST_RELEASE_DATE = date(2000, 1, 1)
 UNKNOWN_RELEASE_DATE = date(2200, 1, 1)
+SCRIPT_RANK_UNIT = 10**7
+RELEASE_DAY_UNIT = 10**2
 
 
 class Origin(StrEnum):
@@ -64,7 +66,8 @@ class Family:
         """
         script_rank = 0 if self.is_latin_first else 1
         release_day = (self.release_date - EARLIEST_RELEASE_DATE).days
-        return script_rank * 10**7 + release_day * 10**2 + min(len(self.name), 99)
+        name_length = min(len(self.name), 99)
+        return script_rank * SCRIPT_RANK_UNIT + release_day * RELEASE_DAY_UNIT + name_length
 
 
 @dataclass(frozen=True, slots=True)

@@ -17,6 +17,7 @@ from typeloupe.catalog.errors import StaleIndexError
 from typeloupe.catalog.licenses import LICENSES_BY_CATEGORY, Category
 from typeloupe.catalog.models import STORED_EMBEDDING_DTYPE, CatalogRevision, Font
 from typeloupe.catalog.names import normalize_name
+from typeloupe.catalog.priors import compute_log_priors
 from typeloupe.catalog.services import count_stale_fonts
 from typeloupe.catalog.storage import get_stored_source
 from typeloupe.database import db
@@ -102,11 +103,13 @@ def _load_font_index(font_count: int) -> FontIndex:
     letterforms = np.empty((LETTERFORM_SHAPE[0], font_count, LETTERFORM_SHAPE[1]), np.uint8)
     _fetch_matrix(Font.embeddings, STORED_EMBEDDING_DTYPE, embeddings)
     _fetch_matrix(Font.letterforms, np.uint8, letterforms)
+    precedences = np.array(_fetch_column(Font.precedence), np.int32)
     return FontIndex(
         embeddings=embeddings,
         letterforms=letterforms,
         family_indices=_assign_family_indices(_fetch_column(Font.family_name)),
-        precedences=np.array(_fetch_column(Font.precedence), np.int32),
+        log_priors=compute_log_priors(precedences, _fetch_column(Font.weight)),
+        precedences=precedences,
         sources=_LazyFontSources(
             get_settings().font_directory,
             _fetch_column(Font.content_hash),

@@ -16,14 +16,12 @@ from typeloupe.catalog.names import (
     compose_style_name,
     extract_qualifier,
 )
+from typeloupe.rendering.fonts import NORMAL_AXIS_VALUES
 
 COMMON_WIDTHS_PERCENT = (75.0, 125.0)
-TEXT_SIZE_PT = 16.0
 DISPLAY_SIZES_PT = (144.0, 36.0)
 MIN_OPTICAL_SIZE_RATIO = 1.7
 
-# A font's own defaults are often an extreme, such as Thin Condensed.
-NORMAL_AXIS_VALUES = {"wdth": NORMAL_WIDTH_PERCENT, "slnt": 0.0, "ital": 0.0, "opsz": TEXT_SIZE_PT}
 REGISTERED_AXIS_TAGS = {"wght", *NORMAL_AXIS_VALUES}
 
 
@@ -49,7 +47,7 @@ def _list_width_variants(axis: Axis) -> list[_Variant]:
 
 
 def _list_optical_size_variants(axis: Axis) -> list[_Variant]:
-    sizes = [axis.clamp_value(TEXT_SIZE_PT)]
+    sizes = [axis.clamp_value(NORMAL_AXIS_VALUES["opsz"])]
     for size in map(axis.clamp_value, (axis.default, *DISPLAY_SIZES_PT)):
         if all(max(size, other) > MIN_OPTICAL_SIZE_RATIO * min(size, other) for other in sizes):
             sizes.append(size)

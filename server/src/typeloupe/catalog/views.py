@@ -5,6 +5,7 @@ from flask import Response, request
 from typeloupe.api.blueprints import PNG_RESPONSE, create_blueprint, describe_error
 from typeloupe.catalog.schemas import CatalogResponse, FontCounts, FontPath, PreviewQuery
 from typeloupe.catalog.services import count_fonts_by_category, find_font, get_font_source
+from typeloupe.database import db
 from typeloupe.errors import FontNotFoundError
 from typeloupe.rendering.preview import encode_coverage_png, render_preview
 
@@ -23,6 +24,7 @@ def get_preview(path: FontPath, query: PreviewQuery) -> Response:
     font = find_font(path.font_id)
     if font is None:
         raise FontNotFoundError
+    db.session.close()  # frees the connection for the duration of the rendering
     text = query.text or font.family_name
     coverage = render_preview(get_font_source(font), text, query.height_px)
     response = Response(encode_coverage_png(coverage), mimetype="image/png")

@@ -2,8 +2,9 @@
 
 from collections.abc import Iterable
 
+from typeloupe.recognition.alignment import Alignment
 from typeloupe.recognition.evidence import Evidence
-from typeloupe.recognition.fitting.fitter import LineFitter
+from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.retrieval import Candidate
 from typeloupe.recognition.scoring import Scorer
@@ -16,41 +17,46 @@ TIE_MARGIN = 0.01
 
 
 class CandidateComparison:
-    def __init__(self, fitter: LineFitter, scorer: Scorer, font_index: FontIndex) -> None:
-        self._fitter = fitter
+    """Compares fonts with one line.
+
+    The contenders are the best candidates of the whole catalog. They alone set the threshold
+    for finalists, so that a font is examined, and scored, alike in every category.
+    """
+
+    def __init__(self, alignment: Alignment, scorer: Scorer, font_index: FontIndex) -> None:
+        self._fitter = alignment.leader.fitter
+        self._leading_fit = alignment.leader.fit
+        self._contenders = alignment.search.nearest_candidates[:CONTENDER_COUNT]
+        self._contending_rows = {row for entry in self._contenders for row in entry.row_indices}
         self._scorer = scorer
         self._sources = font_index.sources
 
-    def compare_coarsely(self, candidates: list[Candidate]) -> list[Evidence]:
+    def rank_candidates(self, candidates: list[Candidate]) -> list[Evidence]:
         """Return the evidence for each candidate that can draw its text, best first."""
+        threshold = self._find_finalist_threshold()
+        return _sort_evidence(
+            self._examine_finalist(evidence) if evidence.log_odds > threshold else evidence
+            for evidence in self._compare_coarsely(candidates)
+        )
+
+    def _find_finalist_threshold(self) -> float:
+        leaders = self._compare_coarsely(self._contenders)[:FINALIST_COUNT]
+        if not leaders:
+            return 0
+        return max(leaders[-1].log_odds - TIE_MARGIN, leaders[0].log_odds - FINALIST_MARGIN)
+
+    def _compare_coarsely(self, candidates: list[Candidate]) -> list[Evidence]:
         return _sort_evidence(
             self._scorer.weigh_evidence(candidate, (fit,))
             for candidate in candidates
-            if (
-                fit := self._fitter.fit_text(
-                    self._sources[candidate.row_indices[0]], candidate.text
-                )
-            )
+            if (fit := self._fit_coarsely(candidate))
         )
 
-    def compare_fully(
-        self, candidates: list[Candidate], nearest: list[Candidate]
-    ) -> list[Evidence]:
-        """Return the evidence for `candidates`, best first.
-
-        `nearest` are the best candidates of the whole catalog. They alone set the threshold for
-        finalists, so that a font is examined, and scored, alike in every category.
-        """
-        leaders = self.compare_coarsely(nearest[:CONTENDER_COUNT])[:FINALIST_COUNT]
-        threshold = (
-            max(leaders[-1].log_odds - TIE_MARGIN, leaders[0].log_odds - FINALIST_MARGIN)
-            if leaders
-            else 0
-        )
-        return _sort_evidence(
-            self._examine_finalist(evidence) if evidence.log_odds > threshold else evidence
-            for evidence in self.compare_coarsely(candidates)
-        )
+    def _fit_coarsely(self, candidate: Candidate) -> GlyphFit | None:
+        row = candidate.row_indices[0]
+        if row in self._contending_rows:
+            return self._fitter.fit_text(self._sources[row], candidate.text)
+        return self._fitter.fit_text_like(self._sources[row], candidate.text, self._leading_fit)
 
     def _examine_finalist(self, evidence: Evidence) -> Evidence:
         candidate = evidence.candidate

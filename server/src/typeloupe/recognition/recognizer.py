@@ -88,8 +88,8 @@ class FontRecognizer:
                 return reading.text, []
             candidates = alignment.search.select_candidates(eligible_rows)
         with _time_stage("compare", durations_ms):
-            comparison = CandidateComparison(alignment.leader.fitter, self._scorer, font_index)
-            ranking = comparison.compare_fully(candidates, alignment.search.nearest_candidates)
+            comparison = CandidateComparison(alignment, self._scorer, font_index)
+            ranking = comparison.rank_candidates(candidates)
         # Only the crop's own font shows which case was typed.
         is_exact = bool(ranking) and ranking[0].log_odds >= 0
         return ranking[0].candidate.text if is_exact else copy_case(

@@ -18,6 +18,7 @@ ROUNDING_ERROR = 1e-3
 SIMILARITY_WEIGHT = 5.0  # of the embedding's cosine, against letterform costs
 LEADER_BONUS = 6.0  # keeps the best font so far a candidate, even if its letterforms mislead
 CAPITAL_WEIGHT = 1.3  # a capital fills more of the strip than a small letter
+MIN_CLASS_SHARE = 0.3  # a rarer class of characters is not worth a pass over its vectors
 MAX_STYLES_PER_FAMILY = 3
 MAX_EXTRA_STYLE_COUNT = 5
 EXTRA_STYLE_MARGIN = 5.0  # above the second lowest cost, since the lowest may have the bonus
@@ -29,6 +30,7 @@ class Candidate:
     text: str  # in the case that suits this font
     similarity: float  # cosine of the embeddings
     letterform_cost: float
+    log_prior: float
 
 
 def compute_similarities(
@@ -37,6 +39,7 @@ def compute_similarities(
     """Return every font's cosine, weighted by the text's small letters, capitals and digits."""
     counts = [sum(map(test, text)) for test in (str.islower, str.isupper, str.isdigit)]
     weights = np.array(counts if any(counts) else [1, 1, 1]) * [1, CAPITAL_WEIGHT, 1]
+    weights[weights < MIN_CLASS_SHARE * weights.sum()] = 0
     similarities = np.zeros(len(font_index.family_indices), dtype=np.float32)
     for embeddings, weight in zip(font_index.embeddings, weights / weights.sum(), strict=True):
         if weight > 0:
@@ -113,9 +116,12 @@ class FontSearch:
             copies = sorted(rows[is_copy].tolist(), key=self._font_index.precedences.__getitem__)
             style_counts.update(set(families[copies].tolist()))
             text = self._spellings[costs_by_spelling[:, position].argmin()]
+            log_prior = float(self._font_index.log_priors[copies[0]])
             similarity = float(self._similarities[rows[position]])
             candidates.append(
-                Candidate(tuple(copies), text, similarity, float(letterform_costs[position]))
+                Candidate(
+                    tuple(copies), text, similarity, float(letterform_costs[position]), log_prior
+                )
             )
             if len(candidates) - extra_style_count == FAMILY_COUNT:
                 break

@@ -32,7 +32,8 @@ class Scorer:
     def weigh_evidence(self, candidate: Candidate, fits: tuple[GlyphFit, ...]) -> Evidence:
         features = compute_features(candidate, fits)
         model = self._coarse_model if len(fits) == 1 else self._final_model
-        return Evidence(candidate, fits, features, model.run_on_features(features).item())
+        log_odds = model.run_on_features(features).item() + candidate.log_prior
+        return Evidence(candidate, fits, features, log_odds)
 
 
 def convert_to_score(log_odds: float) -> float:

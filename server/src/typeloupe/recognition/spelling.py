@@ -21,6 +21,8 @@ from typeloupe.rendering.fonts import UNITS_PER_EM
 RESIDUAL_COST = 20.0  # per unit of log residual
 RESIDUAL_FLOOR = 0.002
 GUESS_COST = 6.0  # of an edit that neither the reader nor the user proposed
+CONTRADICTION_COST = 20.0  # of such an edit where the reader was certain
+CERTAIN_CONFIDENCE = 0.97
 TYPED_TEXT_COST = -1.0
 MAX_OPTION_COST = 4.5
 MAX_OPTION_COUNT = 4
@@ -43,7 +45,7 @@ class Speller:
     def correct_text(self, options: list[CharacterOptions]) -> None:
         self._try_reader_options(options)
         if self.fit.typical_residual < MAX_TRUSTED_RESIDUAL:
-            self._repair_outliers()
+            self._repair_outliers([max(entry.values()) for entry in options])
             self._restore_spaces()
 
     def _try_text(self, text: str, cost: float) -> bool:
@@ -69,7 +71,7 @@ class Speller:
             if cost < MAX_OPTION_COST:
                 self._try_text(self.text[:index] + character + self.text[index + 1 :], cost)
 
-    def _repair_outliers(self) -> None:
+    def _repair_outliers(self, confidences: list[float]) -> None:
         """Drop a glyph that fits far worse than the rest, or take the font's nearest letter."""
         for _ in range(MAX_REPAIR_COUNT):
             errors = self.fit.glyph_errors
@@ -79,9 +81,12 @@ class Speller:
             ):
                 return
             index = self.fit.line.character_indices[errors.argmax()]
+            is_certain = self.text[index].isalnum() and confidences[index] > CERTAIN_CONFIDENCE
             guesses = [*self._guess_letters(index), ""]
             proposals = [self.text[:index] + guess + self.text[index + 1 :] for guess in guesses]
-            if not self._try_text(min(proposals, key=self._measure_residual), GUESS_COST):
+            cost = CONTRADICTION_COST if is_certain else GUESS_COST
+            is_repaired = self._try_text(min(proposals, key=self._measure_residual), cost)
+            if not is_repaired or len(self.text) != len(confidences):
                 return
 
     def _restore_spaces(self) -> None:

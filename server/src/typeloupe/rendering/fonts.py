@@ -8,6 +8,8 @@ import uharfbuzz as hb
 
 UNITS_PER_EM = 4096
 FONT_CACHE_SIZE = 1024
+# What a browser uses for body text. A font's own defaults are often an extreme.
+NORMAL_AXIS_VALUES = {"wdth": 100.0, "slnt": 0.0, "ital": 0.0, "opsz": 16.0}
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,8 +39,10 @@ def load_font(source: FontSource) -> hb.Font:
 
 
 def has_special_axes(font: hb.Font) -> bool:
-    """Tell whether a variable font is off its default in more than weight and italics."""
-    coordinates = zip(font.face.axis_infos, font.get_var_coords_normalized(), strict=False)
-    return any(
-        value != 0 and axis.tag not in ("wght", "ital", "slnt") for axis, value in coordinates
-    )
+    """Tell whether a variable font has an unusual width, optical size or custom axis value."""
+    for axis, value in zip(font.face.axis_infos, font.get_var_coords_design(), strict=False):
+        normal_value = NORMAL_AXIS_VALUES.get(axis.tag, axis.default_value)
+        usual_values = (axis.default_value, min(max(normal_value, axis.min_value), axis.max_value))
+        if axis.tag not in ("wght", "ital", "slnt") and value not in usual_values:
+            return True
+    return False

@@ -8,17 +8,18 @@ from numpy.typing import NDArray
 
 from typeloupe.recognition.fitting.coverage_statistics import measure_coverage
 from typeloupe.recognition.fitting.matting import create_matte_target
-from typeloupe.recognition.fitting.placement import place_glyphs
+from typeloupe.recognition.fitting.placement import copy_placement, place_glyphs
 from typeloupe.recognition.fitting.refinement import GlyphFit, refine_glyphs
 from typeloupe.recognition.fitting.target import FitTarget, create_mask_target
 from typeloupe.recognition.letterforms.extraction import measure_line
 from typeloupe.recognition.letterforms.matching import LineLetters, select_letters
 from typeloupe.recognition.segmentation import TextLine
 from typeloupe.rendering.fonts import FontSource, load_font
-from typeloupe.rendering.shaping import shape_text
+from typeloupe.rendering.shaping import ShapedLine, shape_text
 
 COARSE_ZOOM = 0.5
 STEP_COUNT = 2
+MAX_MODEL_RESIDUAL = 0.12
 
 
 class LineFitter:
@@ -44,10 +45,20 @@ class LineFitter:
         key = (source, tuple(line.glyph_ids), tuple(line.character_indices))
         if key not in self._coarse_fits:
             transforms = place_glyphs(line, self._coarse_target, self._statistics)
-            self._coarse_fits[key] = refine_glyphs(
-                line, transforms, self._coarse_target, self._statistics.shear, STEP_COUNT
-            )
+            self._coarse_fits[key] = self._refine_glyphs(line, transforms, self._coarse_target)
         return self._coarse_fits[key]
+
+    def fit_text_like(self, source: FontSource, text: str, model: GlyphFit) -> GlyphFit | None:
+        """A quicker, rougher `fit_text` that starts from another font's fit, if that is good."""
+        line = shape_text(load_font(source), text)
+        if (
+            model.residual > MAX_MODEL_RESIDUAL
+            or line.character_indices != model.line.character_indices
+        ):
+            return self.fit_text(source, text)
+        return self._refine_glyphs(
+            line, copy_placement(line, model), self._coarse_target, step_count=1
+        )
 
     def measure_letters(self, fit: GlyphFit, text: str) -> LineLetters:
         """Measure the line's own letters, divided as `fit` divides them."""
@@ -57,10 +68,16 @@ class LineFitter:
         return select_letters(measurements, fit.line.character_indices, text)
 
     def refine_on_mask(self, fit: GlyphFit) -> GlyphFit:
-        return self._refine_fit(fit, self._mask_target)
+        return self._refine_glyphs(fit.line, fit.transforms, self._mask_target)
 
     def refine_on_matte(self, fit: GlyphFit) -> GlyphFit:
-        return self._refine_fit(fit, self._matte_target)
+        return self._refine_glyphs(fit.line, fit.transforms, self._matte_target)
 
-    def _refine_fit(self, fit: GlyphFit, target: FitTarget) -> GlyphFit:
-        return refine_glyphs(fit.line, fit.transforms, target, self._statistics.shear, STEP_COUNT)
+    def _refine_glyphs(
+        self,
+        line: ShapedLine,
+        transforms: NDArray[np.float64],
+        target: FitTarget,
+        step_count: int = STEP_COUNT,
+    ) -> GlyphFit:
+        return refine_glyphs(line, transforms, target, self._statistics.shear, step_count)

@@ -7,6 +7,7 @@ from numpy.typing import NDArray
 
 from typeloupe.recognition.fitting.chain_search import search_glyph_chain
 from typeloupe.recognition.fitting.coverage_statistics import CoverageStatistics, measure_coverage
+from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.fitting.target import FitTarget, smooth_coverage
 from typeloupe.rendering.rasterizer import rasterize_line
 from typeloupe.rendering.shaping import ShapedLine
@@ -59,6 +60,21 @@ def place_glyphs(
             atlases.append(_draw_atlas(line, pose, len(target.coverage)))
     placements = [_search_positions(line, atlas, target, statistics) for atlas in atlases]
     return max(placements, key=lambda placement: placement[0])[1] / target.zoom
+
+
+def copy_placement(line: ShapedLine, model: GlyphFit) -> NDArray[np.float64]:
+    """Return transforms that lay `line` over another font's fit of the same characters."""
+    boxes, model_boxes = line.boxes, model.line.boxes
+    scales = (model_boxes[:, 2:] - model_boxes[:, :2]).sum(axis=0) / (
+        boxes[:, 2:] - boxes[:, :2]
+    ).sum(axis=0)
+    center_shifts = (
+        model_boxes[:, 0] + model_boxes[:, 2] - (boxes[:, 0] + boxes[:, 2]) * scales[0]
+    ) / 2
+    transforms = model.transforms.copy()
+    transforms[:, :, 2] += transforms[:, :, 0] * center_shifts[:, None]
+    transforms[:, :, :2] *= scales
+    return transforms
 
 
 def _correct_pose(
