@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatScore, isExactMatch, type FontMatch } from '../../services/search/fontMatch';
 import { FontBadges } from '../fonts/FontBadges';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { spacing } from '../ui/theme';
 
 interface Props extends PropsWithChildren {
   font: FontMatch;
@@ -32,18 +33,16 @@ export function TopMatchCard({ font, isChosen, children }: Props) {
       </Row>
       {children}
       <Row>
-        <View style={styles.names}>
-          <Text variant="heading">{font.name}</Text>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-            {font.styleName} · {font.publisher}
-          </Text>
-        </View>
+        <Text variant="heading">{font.name}</Text>
         <FontBadges font={font} />
       </Row>
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2} style={styles.credit}>
+        {font.styleName} · {font.publisher}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  names: { flexShrink: 1 },
+  credit: { marginTop: spacing.xs },
 });

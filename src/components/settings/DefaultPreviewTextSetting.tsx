@@ -22,6 +22,7 @@ export function DefaultPreviewTextSetting() {
           fieldLabel={t('previewText.title')}
           submitLabel={t('common:save')}
           initialText={editor.value}
+          placeholder={t('previewText.empty')}
           maxLength={MAX_DEFAULT_PREVIEW_TEXT_LENGTH}
           onSubmit={editor.saveValue}
           onCancel={editor.closeDialog}

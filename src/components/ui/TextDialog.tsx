@@ -9,6 +9,7 @@ interface Props extends PropsWithChildren {
   fieldLabel: string;
   submitLabel: string;
   initialText: string;
+  placeholder?: string;
   maxLength?: number;
   /** Receives normalized Latin text. */
   onSubmit: (text: string) => void;
@@ -16,8 +17,16 @@ interface Props extends PropsWithChildren {
 }
 
 export function TextDialog(props: Props) {
-  const { fieldLabel, submitLabel, initialText, maxLength, onSubmit, children, ...dialogProps } =
-    props;
+  const {
+    fieldLabel,
+    submitLabel,
+    initialText,
+    placeholder,
+    maxLength,
+    onSubmit,
+    children,
+    ...dialogProps
+  } = props;
   const [text, setText] = useState(initialText);
   const isValid = isLatinText(text);
 
@@ -36,6 +45,7 @@ export function TextDialog(props: Props) {
         autoFocus
         label={fieldLabel}
         value={text}
+        placeholder={placeholder ?? fieldLabel}
         maxLength={maxLength ?? MAX_TEXT_LENGTH}
         onChangeText={setText}
         onSubmitEditing={submitText}

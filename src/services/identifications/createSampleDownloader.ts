@@ -9,8 +9,6 @@ import { hasResults, type MatchedIdentification, type MatchSummary } from './ide
 import { getSampleFileName, readResults } from './matchFiles';
 import { getResultsSampleSize, getSampleHeightPx } from '../previews/sampleSize';
 
-export type SampleDownloader = ReturnType<typeof createSampleDownloader>;
-
 interface Dependencies {
   searchClient: FontSearchClient;
   fileStore: FileStore;
