@@ -14,7 +14,10 @@ export const test = appTest.extend<{ captureScreen: CaptureScreen }>({
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS);
-        await page.screenshot({ path: `${project.name}-${colorScheme}/${name}.png` });
+        await page.screenshot({
+          path: `${project.name}-${colorScheme}/${name}.png`,
+          animations: 'disabled',
+        });
       }
     });
   },

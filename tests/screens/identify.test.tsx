@@ -146,3 +146,28 @@ test('Identify another line adds an identification of the same photo', async () 
   const photos = listIdentifications(services).map((identification) => identification.photo);
   expect(photos).toEqual([{ ...photo, selection: SECOND_LINE }, photo]);
 });
+
+test('a stored photo that can no longer be read is reported', async () => {
+  const { pressControl, services } = await selectFirstLine();
+  await pressControl('Identify');
+  await services.fileStore.deleteFile(listIdentifications(services)[0]!.photo.displayFileName);
+  await settleFrames();
+
+  await pressControl('Change selection');
+
+  expect(await screen.findByText(/^Couldn’t open this photo/)).toBeOnTheScreen();
+});
+
+test('closing the editor while the crop is prepared stores nothing', async () => {
+  const { services } = await selectFirstLine();
+
+  fireEvent.press(screen.getByText('Identify'));
+  jest.spyOn(services.fileStore, 'getUri').mockImplementationOnce((fileName) => {
+    services.editor.closeSession();
+    return services.fileStore.getUri(fileName);
+  });
+  await settleFrames();
+
+  expect(listIdentifications(services)).toEqual([]);
+  expect(await services.fileStore.listFileNames()).toEqual([]);
+});

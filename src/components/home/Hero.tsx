@@ -38,6 +38,6 @@ export function Hero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, gap: spacing.xs },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   artwork: { flexGrow: 1, minHeight: 96, marginBottom: spacing.xs },
 });

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { sizes, spacing } from '../ui/theme';
 
@@ -9,7 +10,7 @@ export function HomeHeader() {
   const { t } = useTranslation('home');
   const router = useRouter();
   return (
-    <View style={styles.header}>
+    <Row style={styles.header}>
       <Text variant="heading" role="heading" style={styles.appName}>
         {t('appName')}
       </Text>
@@ -19,15 +20,13 @@ export function HomeHeader() {
         label={t('settings')}
         onPress={() => router.navigate('/settings')}
       />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
     minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: spacing.screen,
     paddingRight: spacing.sm,
   },

@@ -13,6 +13,8 @@ export interface Viewport {
 
 /** Keeps handles on the image's edge reachable and clear of the system's back gesture. */
 const CONTENT_PADDING_PT = 20;
+/** Limits the padding in the strip that the keyboard leaves. */
+const MAX_PADDING_RATIO = 0.08;
 const MAX_POINTS_PER_PIXEL = 6;
 
 export function mapToView({ scale, offsetX, offsetY }: Viewport, point: Point): Point {
@@ -36,10 +38,14 @@ export function createViewport(scale: number, imagePoint: Point, viewPoint: Poin
   };
 }
 
+function getPadding(viewLength: number): number {
+  return Math.min(CONTENT_PADDING_PT, MAX_PADDING_RATIO * viewLength);
+}
+
 function getPaddedSize({ width, height }: Size): Size {
   return {
-    width: Math.max(1, width - 2 * CONTENT_PADDING_PT),
-    height: Math.max(1, height - 2 * CONTENT_PADDING_PT),
+    width: Math.max(1, width - 2 * getPadding(width)),
+    height: Math.max(1, height - 2 * getPadding(height)),
   };
 }
 
@@ -56,7 +62,7 @@ export function clampScale(scale: number, content: Rectangle, viewSize: Size): n
 /** Centers content that is shorter than the view, and otherwise leaves no gap but the padding. */
 function clampContentStart(start: number, contentLength: number, viewLength: number): number {
   const centeredStart = (viewLength - contentLength) / 2;
-  const maxShift = Math.max(0, CONTENT_PADDING_PT - centeredStart);
+  const maxShift = Math.max(0, getPadding(viewLength) - centeredStart);
   return clampValue(start, centeredStart - maxShift, centeredStart + maxShift);
 }
 
@@ -74,6 +80,9 @@ export function fitViewport(region: Rectangle, content: Rectangle, viewSize: Siz
 /** Returns the region for which `fitViewport` gives `viewport`. */
 export function getVisibleRegion(viewport: Viewport, viewSize: Size): Rectangle {
   const { width, height } = getPaddedSize(viewSize);
-  const { x, y } = mapToImage(viewport, { x: CONTENT_PADDING_PT, y: CONTENT_PADDING_PT });
+  const { x, y } = mapToImage(viewport, {
+    x: getPadding(viewSize.width),
+    y: getPadding(viewSize.height),
+  });
   return { x, y, w: width / viewport.scale, h: height / viewport.scale };
 }
