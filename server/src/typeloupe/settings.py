@@ -43,7 +43,7 @@ class Settings(EnvironmentSettings):
     celery_broker_url: str = Field(pattern=r"^rediss?://")
     trusted_proxy_count: NonNegativeInt = 0
     task_timeout_seconds: PositiveInt = 15
-    max_queued_tasks: PositiveInt = 16
+    max_queued_tasks: PositiveInt = 12
     upload_rate_limit: RateLimit = "600/minute"
     match_rate_limit: RateLimit = "600/minute"
     default_rate_limit: RateLimit = "60000/minute"
@@ -57,6 +57,7 @@ class DevelopmentSettings(Settings):
     database_url: DatabaseUrl = "postgresql:///typeloupe"
     font_directory: RepositoryPath = INSTANCE_DIRECTORY / "fonts"
     celery_broker_url: str = ""
+    max_queued_tasks: PositiveInt = 64
     upload_rate_limit: RateLimit = "60000/minute"
     match_rate_limit: RateLimit = "60000/minute"
 

@@ -24,6 +24,8 @@ REDIS_SOCKET_OPTIONS = {
     "socket_timeout": REDIS_TIMEOUT_SECONDS,
 }
 
+_job_ids_being_enqueued: set[int] = set()
+
 
 def init_celery(app: Flask, settings: Settings) -> Celery:
     class FlaskTask(Task):  # type: ignore[type-arg]  # Task is generic only in the stubs
@@ -100,21 +102,29 @@ def count_queued_tasks() -> int:
         return int(celery_app.backend.client.llen(QUEUE_NAME))
 
 
-def _require_queue_capacity() -> None:
-    queued_task_count = count_queued_tasks()
-    max_queued_tasks = get_settings().max_queued_tasks
-    if queued_task_count >= max_queued_tasks:
-        raise TaskQueueFullError(
-            f"{queued_task_count} tasks are waiting for a worker; the limit is {max_queued_tasks}"
-        )
+@contextmanager
+def _reserve_queue_slot(job_id: int) -> Iterator[None]:
+    # Without counting each other, the requests of a burst would all see the same short queue.
+    reserved_slot_count = len(_job_ids_being_enqueued)
+    _job_ids_being_enqueued.add(job_id)
+    try:
+        task_count = reserved_slot_count + count_queued_tasks()
+        max_queued_tasks = get_settings().max_queued_tasks
+        if task_count >= max_queued_tasks:
+            raise TaskQueueFullError(
+                f"{task_count} tasks are waiting for a worker; the limit is {max_queued_tasks}"
+            )
+        yield
+    finally:
+        _job_ids_being_enqueued.remove(job_id)
 
 
 def run_task(task: "Task[[int], None]", job_id: int) -> None:
     """Enqueue `task` and wait for it. A task that outlives the wait expires without running."""
-    _require_queue_capacity()
     timeout_seconds = get_settings().task_timeout_seconds
     with _translate_celery_errors():
-        result = task.apply_async((job_id,), expires=timeout_seconds)
+        with _reserve_queue_slot(job_id):
+            result = task.apply_async((job_id,), expires=timeout_seconds)
         # Celery's guard against waiting inside a task is process-wide, so another thread's
         # eager task would trip it.
         result.get(timeout=timeout_seconds, disable_sync_subtasks=False)

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from benchmarks.processes import wait_until
 from tests.deployed.faults.expectations import assert_recovery, assert_unavailable
 from tests.deployed.service import fetch_column, suspend_match
 from typeloupe.settings import Settings
@@ -32,7 +33,11 @@ def test_abandoned_matches_expire_instead_of_piling_up(
     deployment, database_url, client, upload_key
 ):
     with deployment.worker.cause_outage(), ThreadPoolExecutor(MAX_QUEUED_TASKS) as executor:
-        responses = list(executor.map(client.match_fonts, [upload_key] * MAX_QUEUED_TASKS))
+        futures = []
+        for _ in range(MAX_QUEUED_TASKS):
+            futures.append(executor.submit(client.match_fonts, upload_key))
+            wait_until(lambda: count_queued_tasks(client) == len(futures))
+        responses = [future.result() for future in futures]
         excess_response = client.match_fonts(upload_key)
         queued_task_count = count_queued_tasks(client)
 
