@@ -12,9 +12,9 @@ from tempfile import TemporaryDirectory
 from typeloupe.database_admin import create_temporary_database
 from typeloupe.settings import DevelopmentSettings
 
-
-def run_flask(app_module: str, *arguments: str) -> None:
-    subprocess.run([sys.executable, "-m", "flask", "--app", app_module, *arguments], check=True)
+FLASK_COMMAND = [sys.executable, "-m", "flask"]
+IMPORT_COMMAND = [*FLASK_COMMAND, "--app=typeloupe.app", "catalog", "import-manifest"]
+SERVE_COMMAND = [*FLASK_COMMAND, "--app=typeloupe.wsgi", "run"]
 
 
 def serve_manifests(port: str, manifest_paths: list[str]) -> None:
@@ -29,8 +29,9 @@ def serve_manifests(port: str, manifest_paths: list[str]) -> None:
             CELERY_BROKER_URL="",
         )
         for manifest_path in manifest_paths:
-            run_flask("typeloupe.app", "catalog", "import-manifest", manifest_path)
-        run_flask("typeloupe.wsgi", "run", "--port", port)
+            subprocess.run([*IMPORT_COMMAND, manifest_path], check=True)
+        # Keeps the access log out of the report; Playwright shows stdout with DEBUG=pw:webserver.
+        subprocess.run([*SERVE_COMMAND, f"--port={port}"], stderr=subprocess.STDOUT, check=True)
 
 
 if __name__ == "__main__":
