@@ -16,7 +16,7 @@ from training.synthesis.randomness import Randomness
 from training.synthesis.text import generate_latin_text
 from training.synthesis.typesetting import vary_weight
 from typeloupe.recognition.equivalence import NormalizedLine
-from typeloupe.recognition.evidence import Evidence, compute_features
+from typeloupe.recognition.evidence import CROP_FEATURE_COUNT, Evidence, describe_mismatch
 from typeloupe.recognition.indexer import FontIndexer
 from typeloupe.recognition.recognizer import FontRecognizer
 from typeloupe.recognition.types import FontIndex, NoLatinGlyphsError
@@ -97,7 +97,8 @@ def _label_evidence(
         for entry in (font, members[0])
     )
     return Example(
-        coarse_features=compute_features(candidate, evidence.fits[:1]),
+        coarse_features=evidence.features[:CROP_FEATURE_COUNT]
+        + describe_mismatch(candidate, evidence.fits[:1]),
         final_features=evidence.features if len(evidence.fits) > 1 else [],
         is_correct=any(member.family == font.family for member in members)
         or expected.has_same_letters(actual),

@@ -10,10 +10,11 @@ from torch.nn.utils.rnn import pad_sequence
 
 from training.calibration.examples import Example
 from training.calibration.layers import Standardizer, minimize_loss
+from typeloupe.recognition.evidence import CROP_FEATURE_COUNT
 
-CROP_FEATURE_COUNT = 2
 HIDDEN_SIZE = 6
-WEIGHT_PENALTY = 2e-3
+WEIGHT_PENALTY = 1e-3
+RANKING_WEIGHT = 4.0  # naming the right font matters more than knowing when it is absent
 IMPOSSIBLE_LOG_ODDS = -1e4
 
 
@@ -106,8 +107,9 @@ def fit_scorers(rankings: Rankings) -> ScorerPair:
 
 
 def _compute_choice_loss(log_odds: Tensor, is_correct: Tensor) -> Tensor:
-    """Cross-entropy over a crop's candidates and "none of them", whose log odds are 0."""
+    """Cross-entropy of whether the font is a candidate, plus that of which candidate it is."""
+    total = log_odds.logsumexp(dim=1)
     correct = log_odds.where(is_correct, IMPOSSIBLE_LOG_ODDS).logsumexp(dim=1)
-    return (
-        functional.pad(log_odds, (0, 1)).logsumexp(dim=1) - correct.where(is_correct.any(dim=1), 0)
-    ).mean()
+    is_found = is_correct.any(dim=1)
+    presence_loss = functional.binary_cross_entropy_with_logits(total, is_found.float())
+    return presence_loss + RANKING_WEIGHT * (total - correct)[is_found].mean()

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from typeloupe.recognition.alignment import Alignment
-from typeloupe.recognition.evidence import Evidence
+from typeloupe.recognition.evidence import Evidence, describe_crop
 from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.retrieval import Candidate
@@ -28,6 +28,7 @@ class CandidateComparison:
         self._leading_fit = alignment.leader.fit
         self._contenders = alignment.search.nearest_candidates[:CONTENDER_COUNT]
         self._contending_rows = {row for entry in self._contenders for row in entry.row_indices}
+        self._crop_features = describe_crop(self._fitter, alignment.leader.text)
         self._scorer = scorer
         self._sources = font_index.sources
 
@@ -47,7 +48,7 @@ class CandidateComparison:
 
     def _compare_coarsely(self, candidates: list[Candidate]) -> list[Evidence]:
         return _sort_evidence(
-            self._scorer.weigh_evidence(candidate, (fit,))
+            self._scorer.weigh_evidence(self._crop_features, candidate, (fit,))
             for candidate in candidates
             if (fit := self._fit_coarsely(candidate))
         )
@@ -64,7 +65,9 @@ class CandidateComparison:
         coarse_fit = find_best_variant(self._fitter, source, candidate.text, evidence.fits[0])
         mask_fit = self._fitter.refine_on_mask(coarse_fit)
         return self._scorer.weigh_evidence(
-            candidate, (coarse_fit, mask_fit, self._fitter.refine_on_matte(mask_fit))
+            self._crop_features,
+            candidate,
+            (coarse_fit, mask_fit, self._fitter.refine_on_matte(mask_fit)),
         )
 
 

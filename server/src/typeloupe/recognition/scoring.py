@@ -5,7 +5,7 @@ A score depends on the crop and the font alone, never on the other candidates.
 
 import numpy as np
 
-from typeloupe.recognition.evidence import Evidence, compute_features
+from typeloupe.recognition.evidence import Evidence, describe_mismatch
 from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.models import Model
 from typeloupe.recognition.retrieval import Candidate
@@ -29,8 +29,10 @@ class Scorer:
         self._coarse_model = Model("coarse_scorer")
         self._final_model = Model("final_scorer")
 
-    def weigh_evidence(self, candidate: Candidate, fits: tuple[GlyphFit, ...]) -> Evidence:
-        features = compute_features(candidate, fits)
+    def weigh_evidence(
+        self, crop_features: list[float], candidate: Candidate, fits: tuple[GlyphFit, ...]
+    ) -> Evidence:
+        features = crop_features + describe_mismatch(candidate, fits)
         model = self._coarse_model if len(fits) == 1 else self._final_model
         log_odds = model.run_on_features(features).item() + candidate.log_prior
         return Evidence(candidate, fits, features, log_odds)

@@ -1,7 +1,6 @@
 """Fits any font to one line, from a quick estimate up to the crop's own resolution."""
 
 from collections.abc import Mapping
-from functools import cached_property
 
 import numpy as np
 from numpy.typing import NDArray
@@ -24,16 +23,12 @@ MAX_MODEL_RESIDUAL = 0.12
 
 class LineFitter:
     def __init__(self, crop: NDArray[np.uint8], line: TextLine) -> None:
-        self._crop = crop
-        self._line = line
+        self.line = line
         self._coarse_target = create_mask_target(line.mask, COARSE_ZOOM)
-        self._mask_target = create_mask_target(line.mask, 1)
+        self.mask_target = create_mask_target(line.mask, 1)
+        self.matte_target = create_matte_target(crop, line)
         self._statistics = measure_coverage(self._coarse_target.coverage)
         self._coarse_fits: dict[tuple[FontSource, tuple[int, ...], tuple[int, ...]], GlyphFit] = {}
-
-    @cached_property
-    def _matte_target(self) -> FitTarget:
-        return create_matte_target(self._crop, self._line)
 
     def fit_text(
         self, source: FontSource, text: str, features: Mapping[str, int] | None = None
@@ -63,15 +58,15 @@ class LineFitter:
     def measure_letters(self, fit: GlyphFit, text: str) -> LineLetters:
         """Measure the line's own letters, divided as `fit` divides them."""
         measurements = measure_line(
-            self._line.mask, fit.line, fit.transforms, self._statistics.shear
+            self.line.mask, fit.line, fit.transforms, self._statistics.shear
         )
         return select_letters(measurements, fit.line.character_indices, text)
 
     def refine_on_mask(self, fit: GlyphFit) -> GlyphFit:
-        return self._refine_glyphs(fit.line, fit.transforms, self._mask_target)
+        return self._refine_glyphs(fit.line, fit.transforms, self.mask_target)
 
     def refine_on_matte(self, fit: GlyphFit) -> GlyphFit:
-        return self._refine_glyphs(fit.line, fit.transforms, self._matte_target)
+        return self._refine_glyphs(fit.line, fit.transforms, self.matte_target)
 
     def _refine_glyphs(
         self,
