@@ -2,9 +2,11 @@ import io
 
 import numpy as np
 import pytest
+from fontTools.ttLib import TTFont
 from PIL import Image
 
-from tests.starter_fonts import get_starter_font_source
+from tests.starter_fonts import get_starter_font_path, get_starter_font_source
+from typeloupe.rendering.fonts import FontSource
 from typeloupe.rendering.preview import MAX_WIDTH_PX, encode_coverage_png, render_preview
 
 
@@ -55,3 +57,12 @@ def test_png_is_black_with_the_coverage_as_alpha():
 
     pixels = np.array(Image.open(io.BytesIO(png)).convert("RGBA"))
     assert pixels.tolist() == [[[0, 0, 0, 0], [0, 0, 0, 128], [0, 0, 0, 255]]]
+
+
+def test_a_font_without_a_space_glyph_leaves_a_gap(tmp_path):
+    font = TTFont(get_starter_font_path("lato"))
+    for table in font["cmap"].tables:
+        table.cmap.pop(ord(" "), None)
+    font.save(tmp_path / "spaceless.ttf")
+
+    assert not render_preview(FontSource(tmp_path / "spaceless.ttf"), " ", 96).any()

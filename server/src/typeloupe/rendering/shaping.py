@@ -13,6 +13,9 @@ from typeloupe.rendering.fonts import UNITS_PER_EM
 MISSING_GLYPH_ID = 0
 MISSING_GLYPH_BOX = (0.07, -0.68, 0.53, 0.0)
 MISSING_GLYPH_ADVANCE = round(0.6 * UNITS_PER_EM)
+# Some fonts have no space, or one whose negative width has overflowed.
+DEFAULT_SPACE_ADVANCE = round(0.3 * UNITS_PER_EM)
+MAX_SPACE_ADVANCE = 2 * UNITS_PER_EM
 
 NO_LIGATURES: Mapping[str, int] = {"liga": 0, "clig": 0, "calt": 0}
 
@@ -34,7 +37,7 @@ class ShapedLine:
         return left, top, right, bottom
 
 
-def get_glyph_box(font: hb.Font, glyph_id: int) -> tuple[float, float, float, float] | None:
+def _get_glyph_box(font: hb.Font, glyph_id: int) -> tuple[float, float, float, float] | None:
     """Return left, top, right and bottom in em, or None for a glyph without an outline."""
     if glyph_id == MISSING_GLYPH_ID:
         return MISSING_GLYPH_BOX
@@ -54,13 +57,16 @@ def shape_text(font: hb.Font, text: str, features: Mapping[str, int] | None = No
     glyph_ids, character_indices, origins, boxes = [], [], [], []
     pen_x = 0
     for info, position in zip(buffer.glyph_infos, buffer.glyph_positions or [], strict=True):
-        box = get_glyph_box(font, info.codepoint)
-        if box is not None:
+        is_missing = info.codepoint == MISSING_GLYPH_ID
+        if text[info.cluster].isspace() and (is_missing or position.x_advance > MAX_SPACE_ADVANCE):
+            pen_x += DEFAULT_SPACE_ADVANCE
+            continue
+        if box := _get_glyph_box(font, info.codepoint):
             glyph_ids.append(info.codepoint)
             character_indices.append(info.cluster)
             origins.append((pen_x + position.x_offset, -position.y_offset))
             boxes.append(box)
-        pen_x += MISSING_GLYPH_ADVANCE if info.codepoint == MISSING_GLYPH_ID else position.x_advance
+        pen_x += MISSING_GLYPH_ADVANCE if is_missing else position.x_advance
     return ShapedLine(
         font,
         glyph_ids,
