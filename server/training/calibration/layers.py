@@ -21,7 +21,7 @@ class Standardizer(nn.Module):
 
 
 def minimize_loss(network: nn.Module, compute_loss: Callable[[], Tensor]) -> None:
-    optimizer = torch.optim.Adam(network.parameters(), lr=0.04)
+    optimizer = torch.optim.Adam(network.parameters(), lr=0.1)
     schedule = torch.optim.lr_scheduler.CosineAnnealingLR(optimizer, STEP_COUNT)
     for _ in range(STEP_COUNT):
         optimizer.zero_grad()

@@ -13,7 +13,10 @@ from training.calibration.layers import Standardizer, minimize_loss
 from typeloupe.recognition.evidence import CROP_FEATURE_COUNT
 
 HIDDEN_SIZE = 6
-WEIGHT_PENALTY = 1e-3
+WEIGHT_PENALTY = 1e-4
+# Two fonts share one crop's noise, so a small difference between them says more than their level.
+PRESENCE_TEMPERATURE = 2.5
+MISLEADING_CROP_SHARE = 0.02  # bounds the loss of a crop that no scorer could get right
 RANKING_WEIGHT = 4.0  # naming the right font matters more than knowing when it is absent
 IMPOSSIBLE_LOG_ODDS = -1e4
 
@@ -111,5 +114,8 @@ def _compute_choice_loss(log_odds: Tensor, is_correct: Tensor) -> Tensor:
     total = log_odds.logsumexp(dim=1)
     correct = log_odds.where(is_correct, IMPOSSIBLE_LOG_ODDS).logsumexp(dim=1)
     is_found = is_correct.any(dim=1)
-    presence_loss = functional.binary_cross_entropy_with_logits(total, is_found.float())
-    return presence_loss + RANKING_WEIGHT * (total - correct)[is_found].mean()
+    presence_loss = functional.binary_cross_entropy_with_logits(
+        total / PRESENCE_TEMPERATURE, is_found.float()
+    )
+    ranking_loss = -((correct - total).exp() + MISLEADING_CROP_SHARE).log()[is_found].mean()
+    return presence_loss + RANKING_WEIGHT * ranking_loss

@@ -10,9 +10,9 @@ from typeloupe.recognition.retrieval import Candidate
 from typeloupe.recognition.scoring import Scorer
 from typeloupe.recognition.types import FontIndex
 
-CONTENDER_COUNT = 10
-FINALIST_COUNT = 5
-FINALIST_MARGIN = 5.0  # in log odds, below the best coarse fit
+CONTENDER_COUNT = 12
+FINALIST_COUNT = 7
+FINALIST_MARGIN = 8.0  # in log odds, below the best coarse fit
 TIE_MARGIN = 0.01
 
 
@@ -31,6 +31,7 @@ class CandidateComparison:
         self._crop_features = describe_crop(self._fitter, alignment.leader.text)
         self._scorer = scorer
         self._sources = font_index.sources
+        self._log_priors = font_index.log_priors
 
     def rank_candidates(self, candidates: list[Candidate]) -> list[Evidence]:
         """Return the evidence for each candidate that can draw its text, best first."""
@@ -48,7 +49,7 @@ class CandidateComparison:
 
     def _compare_coarsely(self, candidates: list[Candidate]) -> list[Evidence]:
         return _sort_evidence(
-            self._scorer.weigh_evidence(self._crop_features, candidate, (fit,))
+            self._weigh_evidence(candidate, (fit,))
             for candidate in candidates
             if (fit := self._fit_coarsely(candidate))
         )
@@ -64,11 +65,14 @@ class CandidateComparison:
         source = self._sources[candidate.row_indices[0]]
         coarse_fit = find_best_variant(self._fitter, source, candidate.text, evidence.fits[0])
         mask_fit = self._fitter.refine_on_mask(coarse_fit)
-        return self._scorer.weigh_evidence(
-            self._crop_features,
+        return self._weigh_evidence(
             candidate,
             (coarse_fit, mask_fit, self._fitter.refine_on_matte(mask_fit)),
         )
+
+    def _weigh_evidence(self, candidate: Candidate, fits: tuple[GlyphFit, ...]) -> Evidence:
+        log_prior = float(self._log_priors[candidate.row_indices[0]])
+        return self._scorer.weigh_evidence(self._crop_features, log_prior, candidate, fits)
 
 
 def _sort_evidence(evidence: Iterable[Evidence]) -> list[Evidence]:

@@ -1,8 +1,10 @@
-"""Tells whether two fonts draw one text alike, apart from its size."""
+"""Tells whether two fonts draw one text alike, and which of them is the original."""
 
 import numpy as np
 from numpy.typing import NDArray
 
+from typeloupe.recognition.types import FontIndex
+from typeloupe.rendering.fonts import has_special_axes, load_font
 from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
 from typeloupe.rendering.shaping import ShapedLine
 
@@ -44,3 +46,11 @@ class NormalizedLine:
         origins = np.arange(glyph_count)[:, None] * [cell_width_px, 0] - scale * line.boxes[:, :2]
         shape = (COMPARISON_HEIGHT_PX, glyph_count * cell_width_px)
         return rasterize_line(line, create_transforms(origins, scale), shape).astype(np.float32)
+
+
+def rank_as_leader(font_index: FontIndex, row: int) -> tuple[bool, int]:
+    """A family that has the letters by default leads one that needs a width or an optical size."""
+    source = font_index.sources[row]
+    return len(source.axis_values) > 1 and has_special_axes(
+        load_font(source)
+    ), font_index.precedences[row]

@@ -2,10 +2,9 @@
 
 from dataclasses import dataclass
 
-from typeloupe.recognition.equivalence import NormalizedLine
+from typeloupe.recognition.equivalence import NormalizedLine, rank_as_leader
 from typeloupe.recognition.evidence import Evidence
 from typeloupe.recognition.types import FontIndex
-from typeloupe.rendering.fonts import has_special_axes, load_font
 
 
 @dataclass
@@ -32,13 +31,5 @@ def group_fonts(ranking: list[Evidence], font_index: FontIndex) -> list[FontGrou
         elif rows:
             groups.append(FontGroup(evidence, line, rows))
     for group in groups:
-        group.row_indices.sort(key=lambda row: _rank_as_leader(font_index, row))
+        group.row_indices.sort(key=lambda row: rank_as_leader(font_index, row))
     return groups
-
-
-def _rank_as_leader(font_index: FontIndex, row: int) -> tuple[bool, int]:
-    """A family that has the letters by default leads one that needs a width or an optical size."""
-    source = font_index.sources[row]
-    return len(source.axis_values) > 1 and has_special_axes(
-        load_font(source)
-    ), font_index.precedences[row]

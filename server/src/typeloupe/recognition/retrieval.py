@@ -1,36 +1,41 @@
 """Stage 3: finds likely fonts by their embeddings and letterforms. All vector search is here."""
 
 from collections import Counter
-from dataclasses import dataclass
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+from functools import partial
 
 import numpy as np
 from numpy.typing import NDArray
 
+from typeloupe.recognition.equivalence import rank_as_leader
 from typeloupe.recognition.letter_case import list_case_variants
 from typeloupe.recognition.letterforms.matching import LineLetters, compute_costs, estimate_costs
-from typeloupe.recognition.types import FontIndex
+from typeloupe.recognition.types import LETTERFORM_SHAPE, FontIndex
 
 FAMILY_COUNT = 33
 SHORTLIST_SIZE = 1200
 CASE_VARIANT_SHORTLIST_SIZE = 150
 CASE_VARIANT_COST = 0.3
-ROUNDING_ERROR = 1e-3
+# Copies of one design differ by rounding: in cost, and in each byte of their codes.
+MAX_COPY_COST_DIFFERENCE = 1.5
+MEAN_COPY_CODE_DIFFERENCE = 0.5
+MAX_COPY_CODE_DIFFERENCE = 6
 SIMILARITY_WEIGHT = 5.0  # of the embedding's cosine, against letterform costs
 LEADER_BONUS = 6.0  # keeps the best font so far a candidate, even if its letterforms mislead
 CAPITAL_WEIGHT = 1.3  # a capital fills more of the strip than a small letter
 MIN_CLASS_SHARE = 0.3  # a rarer class of characters is not worth a pass over its vectors
 MAX_STYLES_PER_FAMILY = 3
-MAX_EXTRA_STYLE_COUNT = 5
-EXTRA_STYLE_MARGIN = 5.0  # above the second lowest cost, since the lowest may have the bonus
+MAX_EXTRA_STYLE_COUNT = 10
+EXTRA_STYLE_MARGIN = 5.0  # above the first candidate's letterform cost
 
 
 @dataclass(frozen=True)
 class Candidate:
-    row_indices: tuple[int, ...]  # fonts with identical letterforms for the text, by precedence
+    row_indices: tuple[int, ...]  # fonts with the same letterforms for the text, the original first
     text: str  # in the case that suits this font
     similarity: float  # cosine of the embeddings
     letterform_cost: float
-    log_prior: float
 
 
 def compute_similarities(
@@ -91,48 +96,55 @@ class FontSearch:
 
     def _list_candidates(self, rows: NDArray[np.intp]) -> list[Candidate]:
         """Return the best style of FAMILY_COUNT families, and more styles of the likeliest."""
-        costs_by_spelling = self._compute_costs(rows)
-        letterform_costs = costs_by_spelling.min(axis=0)
-        costs = letterform_costs + self._prior_costs[rows]
-
-        families = self._font_index.family_indices
-        is_taken = np.zeros(len(rows), dtype=bool)
         style_counts: Counter[int] = Counter()
         candidates: list[Candidate] = []
-        extra_style_count, max_extra_style_cost = 0, np.sort(costs)[:2].max() + EXTRA_STYLE_MARGIN
-        for position in np.argsort(costs, kind="stable").tolist():
-            style_count = style_counts[families[rows[position]]]
-            allows_extra_style = (
-                style_count < MAX_STYLES_PER_FAMILY
-                and extra_style_count < MAX_EXTRA_STYLE_COUNT
-                and costs[position] < max_extra_style_cost
+        extra_style_count = 0
+        for candidate in self._rank_designs(rows):
+            families = set(self._font_index.family_indices[list(candidate.row_indices)].tolist())
+            if style_count := min(style_counts[family] for family in families):
+                if (
+                    style_count >= MAX_STYLES_PER_FAMILY
+                    or extra_style_count == MAX_EXTRA_STYLE_COUNT
+                    or candidate.letterform_cost
+                    > candidates[0].letterform_cost + EXTRA_STYLE_MARGIN
+                ):
+                    continue
+                extra_style_count += 1
+            style_counts.update(families)
+            leading_rows = sorted(
+                candidate.row_indices, key=partial(rank_as_leader, self._font_index)
             )
-            if is_taken[position] or (style_count and not allows_extra_style):
-                continue
-            is_copy = abs(letterform_costs - letterform_costs[position]) < ROUNDING_ERROR
-            is_copy[is_copy] = self._test_identity(rows[is_copy], rows[position])
-            is_taken |= is_copy
-            extra_style_count += style_count > 0
-            copies = sorted(rows[is_copy].tolist(), key=self._font_index.precedences.__getitem__)
-            style_counts.update(set(families[copies].tolist()))
-            text = self._spellings[costs_by_spelling[:, position].argmin()]
-            log_prior = float(self._font_index.log_priors[copies[0]])
-            similarity = float(self._similarities[rows[position]])
-            candidates.append(
-                Candidate(
-                    tuple(copies), text, similarity, float(letterform_costs[position]), log_prior
-                )
-            )
+            candidates.append(replace(candidate, row_indices=tuple(leading_rows)))
             if len(candidates) - extra_style_count == FAMILY_COUNT:
                 break
         return candidates
 
-    def _test_identity(self, rows: NDArray[np.intp], row: int) -> NDArray[np.bool_]:
-        """Tell which of `rows` have the same codes as `row` for the line's letters."""
-        letterforms = self._font_index.letterforms
-        characters = self._letters.get_characters(self._letters.text) or slice(None)
-        is_equal = letterforms[:, rows][characters] == letterforms[:, [row]][characters]
-        return np.asarray(is_equal.all(axis=(0, 2)))
+    def _rank_designs(self, rows: NDArray[np.intp]) -> Iterator[Candidate]:
+        """Yield each font together with its copies, the likeliest first."""
+        costs_by_spelling = self._compute_costs(rows)
+        costs = costs_by_spelling.min(axis=0) + self._prior_costs[rows]
+        order = np.argsort(costs, kind="stable")
+        rows, costs_by_spelling = rows[order], costs_by_spelling[:, order]
+        letterform_costs = costs_by_spelling.min(axis=0)
+        characters = self._letters.get_characters(self.text) or range(LETTERFORM_SHAPE[0])
+        codes = np.hstack(
+            [self._font_index.letterforms[index].take(rows, axis=0) for index in set(characters)]
+        )
+
+        is_unlisted = np.ones(len(rows), dtype=bool)
+        for position in filter(is_unlisted.__getitem__, range(len(rows))):
+            letterform_cost = float(letterform_costs[position])
+            is_copy = is_unlisted & (
+                abs(letterform_costs - letterform_cost) < MAX_COPY_COST_DIFFERENCE
+            )
+            differences = abs(codes[is_copy].astype(np.int16) - codes[position])
+            is_copy[is_copy] = (
+                differences.sum(axis=1) < MEAN_COPY_CODE_DIFFERENCE * codes.shape[1]
+            ) & (differences.max(axis=1) <= MAX_COPY_CODE_DIFFERENCE)
+            is_unlisted &= ~is_copy
+            text = self._spellings[costs_by_spelling[:, position].argmin()]
+            similarity = float(self._similarities[rows[position]])
+            yield Candidate(tuple(rows[is_copy].tolist()), text, similarity, letterform_cost)
 
     def _compute_costs(self, rows: NDArray[np.intp]) -> NDArray[np.float32]:
         """Return (spelling_count, row_count) costs. Only the first rows try the other cases."""

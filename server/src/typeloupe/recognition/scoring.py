@@ -14,13 +14,14 @@ EXACT_MATCH_SCORE = 0.85
 # The scorers are shifted so that an exact match starts at log odds of 0. Far below it, where a
 # probability would be all but zero, the score falls slowly and reads as similarity.
 SCORES_BY_LOG_ODDS = {
-    -60: 0.0,
-    -25: 0.35,
-    -12: 0.6,
+    -70: 0.0,
+    -30: 0.3,
+    -18: 0.6,
+    -8: 0.76,
     0: EXACT_MATCH_SCORE,
-    4: 0.96,
-    8: 0.99,
-    40: 1.0,
+    4: 0.95,
+    10: 0.99,
+    50: 1.0,
 }
 
 
@@ -30,11 +31,15 @@ class Scorer:
         self._final_model = Model("final_scorer")
 
     def weigh_evidence(
-        self, crop_features: list[float], candidate: Candidate, fits: tuple[GlyphFit, ...]
+        self,
+        crop_features: list[float],
+        log_prior: float,
+        candidate: Candidate,
+        fits: tuple[GlyphFit, ...],
     ) -> Evidence:
         features = crop_features + describe_mismatch(candidate, fits)
         model = self._coarse_model if len(fits) == 1 else self._final_model
-        log_odds = model.run_on_features(features).item() + candidate.log_prior
+        log_odds = model.run_on_features(features).item() + log_prior
         return Evidence(candidate, fits, features, log_odds)
 
 
