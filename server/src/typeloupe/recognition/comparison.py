@@ -10,8 +10,8 @@ from typeloupe.recognition.retrieval import Candidate
 from typeloupe.recognition.scoring import Scorer
 from typeloupe.recognition.types import FontIndex
 
-CONTENDER_COUNT = 12
-FINALIST_COUNT = 7
+CONTENDER_COUNT = 15
+FINALIST_COUNT = 8
 FINALIST_MARGIN = 8.0  # in log odds, below the best coarse fit
 TIE_MARGIN = 0.01
 

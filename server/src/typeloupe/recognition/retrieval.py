@@ -25,9 +25,9 @@ SIMILARITY_WEIGHT = 5.0  # of the embedding's cosine, against letterform costs
 LEADER_BONUS = 6.0  # keeps the best font so far a candidate, even if its letterforms mislead
 CAPITAL_WEIGHT = 1.3  # a capital fills more of the strip than a small letter
 MIN_CLASS_SHARE = 0.3  # a rarer class of characters is not worth a pass over its vectors
-MAX_STYLES_PER_FAMILY = 3
-MAX_EXTRA_STYLE_COUNT = 10
-EXTRA_STYLE_MARGIN = 5.0  # above the first candidate's letterform cost
+MAX_STYLES_PER_FAMILY = 4
+MAX_EXTRA_STYLE_COUNT = 14
+EXTRA_STYLE_MARGIN = 6.0  # above the first candidate's letterform cost
 
 
 @dataclass(frozen=True)

@@ -18,6 +18,7 @@ from typeloupe.rendering.shaping import ShapedLine, shape_text
 
 COARSE_ZOOM = 0.5
 STEP_COUNT = 2
+MATTE_STEP_COUNT = 3  # the photograph's blur has to be found as well
 MAX_MODEL_RESIDUAL = 0.12
 
 
@@ -66,7 +67,7 @@ class LineFitter:
         return self._refine_glyphs(fit.line, fit.transforms, self.mask_target)
 
     def refine_on_matte(self, fit: GlyphFit) -> GlyphFit:
-        return self._refine_glyphs(fit.line, fit.transforms, self.matte_target)
+        return self._refine_glyphs(fit.line, fit.transforms, self.matte_target, MATTE_STEP_COUNT)
 
     def _refine_glyphs(
         self,
