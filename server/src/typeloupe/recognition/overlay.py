@@ -3,12 +3,31 @@
 import numpy as np
 from numpy.typing import NDArray
 
+from typeloupe.recognition.fitting.fitter import LineFitter
 from typeloupe.recognition.fitting.refinement import GlyphFit
+from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.geometry import StripFrame
+from typeloupe.recognition.hollow_letters import list_line_variants
+from typeloupe.recognition.segmentation import TextLine
+from typeloupe.rendering.fonts import FontSource
 from typeloupe.rendering.rasterizer import rasterize_line
 
 
-def draw_overlay(fit: GlyphFit, frame: StripFrame, shape: tuple[int, ...]) -> NDArray[np.uint8]:
+def fit_overlay(
+    crop: NDArray[np.uint8], line: TextLine, source: FontSource, text: str
+) -> NDArray[np.uint8] | None:
+    """Return coverage of the crop's size, or None if the font draws nothing for `text`."""
+    fits = []
+    for variant in list_line_variants(line):
+        fitter = LineFitter(crop, variant)
+        if fit := fitter.fit_text(source, text):
+            fits.append(fitter.refine_on_mask(find_best_variant(fitter, source, text, fit)))
+    if not fits:
+        return None
+    return _draw_fit(min(fits, key=lambda fit: fit.mismatch), line.frame, crop.shape[:2])
+
+
+def _draw_fit(fit: GlyphFit, frame: StripFrame, shape: tuple[int, ...]) -> NDArray[np.uint8]:
     """Return coverage in 0-255 for a crop of the given (height, width) shape."""
     # A box's two bottom corners and top center determine the glyph's transform in the crop.
     corners_em = np.ones((len(fit.transforms), 3, 3))

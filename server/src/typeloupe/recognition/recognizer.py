@@ -12,12 +12,11 @@ from typeloupe.recognition.comparison import CandidateComparison
 from typeloupe.recognition.evidence import Evidence
 from typeloupe.recognition.fitting.fitter import LineFitter
 from typeloupe.recognition.fitting.parameters import measure_fit_parameters, round_fit_parameters
-from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.grouping import FontGroup, group_fonts
-from typeloupe.recognition.hollow_letters import fill_hollow_letters
+from typeloupe.recognition.hollow_letters import list_line_variants
 from typeloupe.recognition.letter_case import copy_case
 from typeloupe.recognition.models import Model
-from typeloupe.recognition.overlay import draw_overlay
+from typeloupe.recognition.overlay import fit_overlay
 from typeloupe.recognition.reading import Reading, TextReader
 from typeloupe.recognition.rereading import list_readings
 from typeloupe.recognition.retrieval import compute_similarities
@@ -91,10 +90,9 @@ class FontRecognizer:
             comparison = CandidateComparison(alignment, self._scorer, font_index)
             ranking = comparison.rank_candidates(candidates)
         # Only the crop's own font shows which case was typed.
-        is_exact = bool(ranking) and ranking[0].log_odds >= 0
-        return ranking[0].candidate.text if is_exact else copy_case(
-            reading.text, alignment.leader.text
-        ), ranking
+        if ranking and ranking[0].log_odds >= 0:
+            return ranking[0].candidate.text, ranking
+        return copy_case(typed_text or reading.text, alignment.leader.text), ranking
 
     def _list_alignments(
         self,
@@ -105,7 +103,7 @@ class FontRecognizer:
         typed_text: str,
     ) -> Iterator[Alignment]:
         """Yield alignments of the line as it is, then with its outlines filled."""
-        for variant in filter(None, (line, fill_hollow_letters(line))):
+        for variant in list_line_variants(line):
             embedding, _ = self._embedder.run_on_mask(variant.mask)
             similarities = compute_similarities(font_index, embedding, reading.text)
             aligner = LineAligner(LineFitter(image, variant), font_index, similarities)
@@ -118,14 +116,7 @@ class FontRecognizer:
     ) -> NDArray[np.uint8] | None:
         """Return the coverage of `text` fitted to an RGB crop, or None if it cannot be fitted."""
         line = self._segmenter.find_line(image)
-        if line is None:
-            return None
-        fitter = LineFitter(image, line)
-        fit = fitter.fit_text(source, text)
-        if fit is None:
-            return None
-        fit = fitter.refine_on_mask(find_best_variant(fitter, source, text, fit))
-        return draw_overlay(fit, line.frame, image.shape[:2])
+        return fit_overlay(image, line, source, text) if line else None
 
 
 def _create_match(group: FontGroup) -> FontMatch:

@@ -88,11 +88,8 @@ class FontSearch:
         if eligible_rows.all():
             return self.nearest_candidates
         rows = np.flatnonzero(eligible_rows)
-        return (
-            self._list_candidates(rows[find_lowest(self._estimates[rows], SHORTLIST_SIZE)])
-            if len(rows)
-            else []
-        )
+        rows = rows[find_lowest(self._estimates[rows], SHORTLIST_SIZE)]
+        return self._list_candidates(rows) if len(rows) else []
 
     def _list_candidates(self, rows: NDArray[np.intp]) -> list[Candidate]:
         """Return the best style of FAMILY_COUNT families, and more styles of the likeliest."""

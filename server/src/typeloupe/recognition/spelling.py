@@ -23,7 +23,7 @@ RESIDUAL_FLOOR = 0.002
 GUESS_COST = 6.0  # of an edit that neither the reader nor the user proposed
 CONTRADICTION_COST = 20.0  # of such an edit where the reader was certain
 CERTAIN_CONFIDENCE = 0.97
-TYPED_TEXT_COST = -1.0
+TYPED_TEXT_COST = -2.5
 MAX_OPTION_COST = 4.5
 MAX_OPTION_COUNT = 4
 MAX_TYPED_EDIT_COUNT = 6
@@ -31,7 +31,9 @@ MAX_REPAIR_COUNT = 3
 GUESS_COUNT = 3
 OUTLIER_RATIO = 4.0  # of a misread glyph's error to the median glyph's
 MAX_TRUSTED_RESIDUAL = 0.08  # a font that fits worse is no authority on the text
-SPACE_THRESHOLDS = (0.25, 0.7)  # in the font's spaces: no space below, certainly one above
+# In the font's own spaces.
+MIN_WORD_GAP = 0.25
+MAX_LETTER_GAP = 0.7
 
 
 @dataclass
@@ -75,10 +77,8 @@ class Speller:
         """Drop a glyph that fits far worse than the rest, or take the font's nearest letter."""
         for _ in range(MAX_REPAIR_COUNT):
             errors = self.fit.glyph_errors
-            if (
-                errors.max()
-                < OUTLIER_RATIO * np.median(errors) + 0.01 * self.fit.glyph_energies.mean()
-            ):
+            noise_floor = 0.01 * self.fit.glyph_energies.mean()
+            if errors.max() < OUTLIER_RATIO * np.median(errors) + noise_floor:
                 return
             index = self.fit.line.character_indices[errors.argmax()]
             is_certain = self.text[index].isalnum() and confidences[index] > CERTAIN_CONFIDENCE
@@ -94,22 +94,16 @@ class Speller:
         if self.fit.residual > MAX_TRUSTED_RESIDUAL or len(self.fit.line.glyph_ids) < 4:
             return
         font = self.fit.line.font
-        space_em = max(
-            0.1, font.get_glyph_h_advance(font.get_nominal_glyph(ord(" ")) or 0) / UNITS_PER_EM
-        )
+        space_em = font.get_glyph_h_advance(font.get_nominal_glyph(ord(" ")) or 0) / UNITS_PER_EM
         gaps = measure_all_gaps(self.fit)
-        extra_spaces = (gaps - np.median(gaps)) / space_em
+        extra_gaps = (gaps - np.median(gaps)) / np.clip(space_em, 0.1, 0.7)
+        indices = self.fit.line.character_indices[1:]
         text = self.text
-        for index, extra_space in reversed(
-            list(zip(self.fit.line.character_indices[1:], extra_spaces, strict=True))
-        ):
-            if text[index - 1] == " " and 1 + extra_space < SPACE_THRESHOLDS[0]:
+        for index, extra_gap in zip(indices[::-1], extra_gaps[::-1], strict=True):
+            has_space = text[index - 1] == " "
+            if has_space and 1 + extra_gap < MIN_WORD_GAP:
                 text = text[: index - 1] + text[index:]
-            elif (
-                text[index - 1] != " "
-                and text[index].isalnum()
-                and extra_space > SPACE_THRESHOLDS[1]
-            ):
+            elif not has_space and text[index].isalnum() and extra_gap > MAX_LETTER_GAP:
                 text = text[:index] + " " + text[index:]
         self._try_text(text, -GUESS_COST)
 
@@ -133,11 +127,8 @@ class Speller:
         if index not in letters.text_indices:
             return []
         grid = letters.grids[letters.text_indices.index(index)]
-        nearest = np.argsort(
-            np.linalg.norm(
-                restore_grids(self.font_index.letterforms[:, self.row_index]) - grid, axis=1
-            )
-        )
+        font_grids = restore_grids(self.font_index.letterforms[:, self.row_index])
+        nearest = np.argsort(np.linalg.norm(font_grids - grid, axis=1))
         return [CHARACTERS[character] for character in nearest[:GUESS_COUNT]]
 
 

@@ -71,7 +71,7 @@ def scan_shapes(codes: NDArray[np.uint8], shape: NDArray[np.float32]) -> NDArray
     distances = np.empty(len(codes), dtype=np.float32)
     for row in range(len(codes)):
         total = np.float32(0)
-        for index in range(SHAPE_SIZE):
+        for index in range(len(shape)):  # LLVM would unroll a constant count, not vectorize it
             difference = np.float32(codes[row, index]) - encoded[index]
             total += difference * difference
         distances[row] = total * np.float32(SHAPE_STEP**2)

@@ -85,9 +85,10 @@ def estimate_costs(
     letters: LineLetters, spellings: list[str], letterforms: NDArray[np.uint8]
 ) -> NDArray[np.float32]:
     """Return every font's cost by shape alone, taking each letter in its best-matching case."""
-    options = list(zip(*map(letters.get_characters, spellings), strict=True))[
-        :MAX_SCANNED_LETTER_COUNT
+    characters_by_spelling = [
+        letters.get_characters(text)[:MAX_SCANNED_LETTER_COUNT] for text in spellings
     ]
+    options = list(zip(*characters_by_spelling, strict=True))
     product = np.ones(letterforms.shape[1], dtype=np.float32)
     for grid, characters in zip(letters.grids, options, strict=False):
         distances = [
