@@ -64,7 +64,9 @@ class Rankings:
 
 
 def stack_rankings(rankings: list[list[Example]]) -> Rankings:
-    no_features = [0.0] * max(len(example.final_features) for example in rankings[0])
+    no_features = [0.0] * max(
+        len(example.final_features) for ranking in rankings for example in ranking
+    )
 
     def stack_values(get_value: Callable[[Example], object]) -> Tensor:
         rows = [torch.tensor([get_value(example) for example in ranking]) for ranking in rankings]

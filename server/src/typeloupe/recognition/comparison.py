@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from typeloupe.recognition.alignment import Alignment
-from typeloupe.recognition.evidence import Evidence, describe_crop
+from typeloupe.recognition.evidence import POOR_RESIDUAL, Evidence, describe_crop
 from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.retrieval import Candidate
@@ -64,6 +64,8 @@ class CandidateComparison:
         candidate = evidence.candidate
         source = self._sources[candidate.row_indices[0]]
         coarse_fit = find_best_variant(self._fitter, source, candidate.text, evidence.fits[0])
+        if coarse_fit.residual > POOR_RESIDUAL:  # more detail would only add noise
+            return self._weigh_evidence(candidate, (coarse_fit,))
         mask_fit = self._fitter.refine_on_mask(coarse_fit)
         return self._weigh_evidence(
             candidate,

@@ -14,6 +14,7 @@ from typeloupe.rendering.fonts import has_special_axes
 
 CROP_FEATURE_COUNT = 5
 RESIDUAL_FLOOR = 0.0005
+POOR_RESIDUAL = 0.15
 
 
 @dataclass(frozen=True)
@@ -53,6 +54,8 @@ def describe_mismatch(candidate: Candidate, fits: tuple[GlyphFit, ...]) -> list[
     )
     features = [
         -candidate.similarity,
+        # The worse the fit, the more the embedding has to decide.
+        (1 - candidate.similarity) * min(fits[0].residual, POOR_RESIDUAL),
         candidate.letterform_cost,
         float(has_special_axes(shape_fit.line.font)),
         math.log(0.001 + np.minimum(gap_deviations, 0.08).mean()),

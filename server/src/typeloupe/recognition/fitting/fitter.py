@@ -1,5 +1,6 @@
 """Fits any font to one line, from a quick estimate up to the crop's own resolution."""
 
+import unicodedata
 from collections.abc import Mapping
 
 import numpy as np
@@ -35,7 +36,7 @@ class LineFitter:
         self, source: FontSource, text: str, features: Mapping[str, int] | None = None
     ) -> GlyphFit | None:
         """Fit to the mask at half size. Return None if the font draws nothing for `text`."""
-        line = shape_text(load_font(source), text, features)
+        line = _shape_drawable_text(source, text, features)
         if not any(line.glyph_ids):
             return None
         key = (source, tuple(line.glyph_ids), tuple(line.character_indices))
@@ -46,7 +47,7 @@ class LineFitter:
 
     def fit_text_like(self, source: FontSource, text: str, model: GlyphFit) -> GlyphFit | None:
         """A quicker, rougher `fit_text` that starts from another font's fit, if that is good."""
-        line = shape_text(load_font(source), text)
+        line = _shape_drawable_text(source, text)
         if (
             model.residual > MAX_MODEL_RESIDUAL
             or line.character_indices != model.line.character_indices
@@ -77,3 +78,17 @@ class LineFitter:
         step_count: int = STEP_COUNT,
     ) -> GlyphFit:
         return refine_glyphs(line, transforms, target, self._statistics.shear, step_count)
+
+
+def _shape_drawable_text(
+    source: FontSource, text: str, features: Mapping[str, int] | None = None
+) -> ShapedLine:
+    """A letter that the font lacks is set without its accent, which fits better than a box."""
+    font = load_font(source)
+    characters = (
+        character
+        if font.get_nominal_glyph(ord(character))
+        else unicodedata.normalize("NFD", character)[0]
+        for character in text
+    )
+    return shape_text(font, "".join(characters), features)

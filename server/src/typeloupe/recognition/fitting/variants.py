@@ -15,6 +15,7 @@ ALTERNATE_FEATURES = (
     "swsh",
     "dlig",
     "smcp",
+    "c2sc",
     *(f"ss{index:02}" for index in range(1, 21)),
 )
 MAX_TRIAL_COUNT = 5
