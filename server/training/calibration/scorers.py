@@ -22,7 +22,7 @@ IMPOSSIBLE_LOG_ODDS = -1e4
 
 
 class MonotonicScorer(nn.Module):
-    """Log odds that can only fall as any measure of mismatch grows, so odd crops rank sanely."""
+    """Log odds that never rise with a measure of mismatch, also outside the training range."""
 
     def __init__(self, examples: Tensor) -> None:
         super().__init__()
