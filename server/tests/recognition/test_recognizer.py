@@ -67,6 +67,12 @@ def test_a_font_outside_the_catalog_has_no_exact_match(catalog, package):
     assert catalog.recognize_crop(render_crop(package)).matches[0].score < EXACT_MATCH_SCORE
 
 
+def test_a_script_brings_scripts_before_italics(catalog):
+    recognition = catalog.recognize_crop(render_crop("lobster"), packages={"lora", "pacifico"})
+
+    assert catalog.list_packages(recognition) == ["pacifico", "lora"]
+
+
 def test_returns_eligible_fonts_only(catalog):
     recognition = catalog.recognize_crop(render_crop("lobster"), packages={"arvo", "oleo-script"})
 

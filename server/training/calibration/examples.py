@@ -18,6 +18,7 @@ from training.synthesis.typesetting import vary_weight
 from typeloupe.recognition.equivalence import NormalizedLine
 from typeloupe.recognition.evidence import CROP_FEATURE_COUNT, Evidence, describe_mismatch
 from typeloupe.recognition.indexer import FontIndexer
+from typeloupe.recognition.model_format import STYLE_TAGS
 from typeloupe.recognition.recognizer import FontRecognizer
 from typeloupe.recognition.types import FontIndex, NoLatinGlyphsError
 from typeloupe.rendering.fonts import FontSource, has_special_axes, load_font
@@ -53,6 +54,9 @@ def create_font_index(sources: list[FontSource], family_names: list[str]) -> Fon
         family_indices=np.unique(family_names, return_inverse=True)[1].astype(np.int32),
         precedences=np.arange(len(sources), dtype=np.int32),
         log_priors=np.zeros(len(sources), dtype=np.float32),
+        style_tags=np.array(
+            [[tag in entry.style_tags for tag in STYLE_TAGS] for entry in descriptors]
+        ),
         sources=sources,
     )
 

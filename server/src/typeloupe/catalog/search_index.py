@@ -11,7 +11,7 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import DTypeLike, NDArray
-from sqlalchemy import SQLColumnExpression, Text, select
+from sqlalchemy import SQLColumnExpression, Text, any_, literal, select
 
 from typeloupe.catalog.errors import StaleIndexError
 from typeloupe.catalog.licenses import LICENSES_BY_CATEGORY, Category
@@ -21,6 +21,7 @@ from typeloupe.catalog.priors import compute_log_priors
 from typeloupe.catalog.services import count_stale_fonts
 from typeloupe.catalog.storage import get_stored_source
 from typeloupe.database import db
+from typeloupe.recognition.model_format import STYLE_TAGS
 from typeloupe.recognition.types import EMBEDDING_SHAPE, LETTERFORM_SHAPE, FontIndex
 from typeloupe.rendering.fonts import FontSource
 from typeloupe.settings import get_settings
@@ -75,6 +76,10 @@ def _fetch_column(column: SQLColumnExpression[T]) -> Sequence[T]:
     return db.session.connection().scalars(select(column).order_by(Font.id)).all()
 
 
+def _fetch_tag_flags(tag: str) -> Sequence[bool]:
+    return _fetch_column(literal(tag) == any_(Font.declared_tags + Font.letterform_tags))
+
+
 def _fetch_matrix(
     column: SQLColumnExpression[bytes], stored_dtype: DTypeLike, output: NDArray[Any]
 ) -> None:
@@ -110,6 +115,7 @@ def _load_font_index(font_count: int) -> FontIndex:
         family_indices=_assign_family_indices(_fetch_column(Font.family_name)),
         log_priors=compute_log_priors(precedences, _fetch_column(Font.weight)),
         precedences=precedences,
+        style_tags=np.array([_fetch_tag_flags(tag) for tag in STYLE_TAGS], np.bool_).T,
         sources=_LazyFontSources(
             get_settings().font_directory,
             _fetch_column(Font.content_hash),

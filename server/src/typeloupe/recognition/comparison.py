@@ -2,6 +2,9 @@
 
 from collections.abc import Iterable
 
+import numpy as np
+from numpy.typing import NDArray
+
 from typeloupe.recognition.alignment import Alignment
 from typeloupe.recognition.evidence import POOR_RESIDUAL, Evidence, describe_crop
 from typeloupe.recognition.fitting.refinement import GlyphFit
@@ -14,6 +17,9 @@ CONTENDER_COUNT = 15
 FINALIST_COUNT = 8
 FINALIST_MARGIN = 8.0  # in log odds, below the best coarse fit
 TIE_MARGIN = 0.01
+# Among fonts that merely resemble a script or a stencil, those of the same kind come first.
+MAX_TAG_COST = 8.0  # in log odds
+TAG_COST_RESIDUALS = (0.05, 0.15)  # where the cost starts, and where it is full
 
 
 class CandidateComparison:
@@ -23,7 +29,13 @@ class CandidateComparison:
     for finalists, so that a font is examined, and scored, alike in every category.
     """
 
-    def __init__(self, alignment: Alignment, scorer: Scorer, font_index: FontIndex) -> None:
+    def __init__(
+        self,
+        alignment: Alignment,
+        tag_probabilities: NDArray[np.float32],
+        scorer: Scorer,
+        font_index: FontIndex,
+    ) -> None:
         self._fitter = alignment.leader.fitter
         self._leading_fit = alignment.leader.fit
         self._contenders = alignment.search.nearest_candidates[:CONTENDER_COUNT]
@@ -32,6 +44,8 @@ class CandidateComparison:
         self._scorer = scorer
         self._sources = font_index.sources
         self._log_priors = font_index.log_priors
+        self._style_tags = font_index.style_tags
+        self._tag_probabilities = tag_probabilities
 
     def rank_candidates(self, candidates: list[Candidate]) -> list[Evidence]:
         """Return the evidence for each candidate that can draw its text, best first."""
@@ -73,7 +87,10 @@ class CandidateComparison:
         )
 
     def _weigh_evidence(self, candidate: Candidate, fits: tuple[GlyphFit, ...]) -> Evidence:
-        log_prior = float(self._log_priors[candidate.row_indices[0]])
+        row = candidate.row_indices[0]
+        tag_mismatch = abs(self._tag_probabilities - self._style_tags[row]).sum()
+        tag_cost = tag_mismatch * np.interp(fits[0].residual, TAG_COST_RESIDUALS, (0, MAX_TAG_COST))
+        log_prior = float(self._log_priors[row] - tag_cost)
         return self._scorer.weigh_evidence(self._crop_features, log_prior, candidate, fits)
 
 

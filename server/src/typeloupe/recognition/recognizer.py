@@ -15,7 +15,7 @@ from typeloupe.recognition.fitting.parameters import measure_fit_parameters, rou
 from typeloupe.recognition.grouping import FontGroup, group_fonts
 from typeloupe.recognition.hollow_letters import list_line_variants
 from typeloupe.recognition.letter_case import copy_case
-from typeloupe.recognition.models import Model
+from typeloupe.recognition.models import Model, apply_sigmoid
 from typeloupe.recognition.overlay import fit_overlay
 from typeloupe.recognition.reading import Reading, TextReader
 from typeloupe.recognition.rereading import list_readings
@@ -87,7 +87,10 @@ class FontRecognizer:
                 return reading.text, []
             candidates = alignment.search.select_candidates(eligible_rows)
         with _time_stage("compare", durations_ms):
-            comparison = CandidateComparison(alignment, self._scorer, font_index)
+            _, tag_logits = self._embedder.run_on_mask(line.mask)
+            comparison = CandidateComparison(
+                alignment, apply_sigmoid(tag_logits), self._scorer, font_index
+            )
             ranking = comparison.rank_candidates(candidates)
         # Only the crop's own font shows which case was typed.
         if ranking and ranking[0].log_odds >= 0:

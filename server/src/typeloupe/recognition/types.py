@@ -34,6 +34,7 @@ class FontIndex:
     letterforms: NDArray[np.uint8]  # (62, font_count, 22)
     family_indices: NDArray[np.int32]  # (font_count,), equal for the styles of one family
     precedences: NDArray[np.int32]  # (font_count,), the lowest leads fonts with the same letters
+    style_tags: NDArray[np.bool_]  # (font_count, 2), whether a font has each of STYLE_TAGS
     log_priors: NDArray[np.float32]  # (font_count,), added to each font's log odds
     sources: Sequence[FontSource]
 
