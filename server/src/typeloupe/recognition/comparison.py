@@ -17,7 +17,7 @@ CONTENDER_COUNT = 15
 FINALIST_COUNT = 8
 FINALIST_MARGIN = 8.0  # in log odds, below the best coarse fit
 TIE_MARGIN = 0.01
-# Among fonts that merely resemble a script or a stencil, those of the same kind come first.
+# Among fonts that merely resemble a script or a stencil, those of another kind lose odds.
 MAX_TAG_COST = 8.0  # in log odds
 TAG_COST_RESIDUALS = (0.05, 0.15)  # where the cost starts, and where it is full
 
