@@ -31,6 +31,8 @@ export function FontSample({ font, ...sample }: Props) {
           contentPosition="left"
           // A disk cache would keep the user's text after its identification is deleted.
           cachePolicy="memory"
+          // The list already limits the mounted rows; a lazy one would keep the previous text.
+          loading="eager"
           onError={reportFailure}
           style={StyleSheet.absoluteFill}
         />
