@@ -27,7 +27,7 @@ def test_lists_every_hundred_of_weight_in_range(list_font_styles):
     [
         ("wdth", (62, 62, 100), {"Regular": 100, "ExtraCondensed": 62, "Condensed": 75}),
         ("wdth", (100, 100, 112.5), {"Regular": 100, "SemiExpanded": 112.5}),
-        ("slnt", (-12, 0, 12), {"Regular": 0, "Italic": -12}),
+        ("slnt", (-12, 0, 12), {"Regular": 0, "Slanted 12°": -12}),
         ("ital", (0, 0, 1), {"Regular": 0, "Italic": 1}),
         ("opsz", (9, 9, 144), {"Regular": 16, "9pt": 9, "36pt": 36, "144pt": 144}),
         ("opsz", (12, 14, 20), {"Regular": 16}),
@@ -39,13 +39,19 @@ def test_lists_instances_of_registered_axis(list_font_styles, tag, axis, expecte
     assert {style.name: dict(style.axis_values)[tag] for style in styles} == expected_values
 
 
+def test_slanted_style_counts_as_italic(list_font_styles):
+    styles = list_font_styles(create_font(axes={"slnt": (-12, 0, 0)}))
+
+    assert [style.is_italic for style in styles] == [False, True]
+
+
 def test_repeats_weights_for_each_other_axis_separately(list_font_styles):
     axes = {"wght": (400, 400, 500), "wdth": (75, 100, 100), "slnt": (-10, 0, 0)}
 
     styles = list_font_styles(create_font(axes=axes))
 
     assert ", ".join(style.name for style in styles) == (
-        "Regular, Medium, Italic, Medium Italic, Condensed, Condensed Medium"
+        "Regular, Medium, Slanted 10°, Slanted 10° Medium, Condensed, Condensed Medium"
     )
 
 

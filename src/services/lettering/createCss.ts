@@ -1,17 +1,29 @@
 import type { FontMatch } from '../search/fontMatch';
 import type { Lettering } from './lettering';
+import { parseStyleAxes } from './styleAxes';
 
 /** Returns a rule that reproduces the lettering, after the import line for a Google font. */
 export function createCss(font: FontMatch, lettering: Lettering | null): string {
   const declarations = [
     `font-family: ${quoteCssString(font.name)}`,
-    `font-weight: ${font.weight}`,
-    `font-style: ${font.isItalic ? 'italic' : 'normal'}`,
+    ...createStyleDeclarations(font),
     ...(lettering ? createLetteringDeclarations(lettering) : []),
   ];
   const rule = `.lettering {\n${declarations.map((line) => `  ${line};\n`).join('')}}\n`;
   if (font.license !== 'google') return rule;
   return `@import url(${quoteCssString(getGoogleFontsUrl(font))});\n\n${rule}`;
+}
+
+function createStyleDeclarations({ styleName, weight, isItalic }: FontMatch): string[] {
+  const { widthPercent, opticalSizePt, slantDeg } = parseStyleAxes(styleName);
+  const slope = isItalic ? 'italic' : 'normal';
+  const declarations = [
+    `font-weight: ${weight}`,
+    `font-style: ${slantDeg ? `oblique ${slantDeg}deg` : slope}`,
+  ];
+  if (widthPercent) declarations.push(`font-stretch: ${widthPercent}%`);
+  if (opticalSizePt) declarations.push(`font-variation-settings: "opsz" ${opticalSizePt}`);
+  return declarations;
 }
 
 function createLetteringDeclarations({ tracking, widthPercent, slantDeg }: Lettering): string[] {
@@ -28,10 +40,20 @@ function createLetteringDeclarations({ tracking, widthPercent, slantDeg }: Lette
   return declarations;
 }
 
-function getGoogleFontsUrl({ name, weight, isItalic }: FontMatch): string {
+function getGoogleFontsUrl({ name, styleName, weight, isItalic }: FontMatch): string {
+  const { widthPercent, opticalSizePt, slantDeg } = parseStyleAxes(styleName);
+  // Google requires the tags in alphabetical order, and refuses an axis that the family lacks.
+  const axes = Object.entries({
+    ital: isItalic && !slantDeg ? 1 : undefined,
+    opsz: opticalSizePt,
+    slnt: slantDeg && -slantDeg,
+    wdth: widthPercent,
+    wght: weight,
+  }).filter(([, value]) => value !== undefined);
+  const tags = axes.map(([tag]) => tag).join(',');
+  const values = axes.map(([, value]) => value).join(',');
   const family = encodeURIComponent(name).replaceAll('%20', '+');
-  const axes = isItalic ? `ital,wght@1,${weight}` : `wght@${weight}`;
-  return `https://fonts.googleapis.com/css2?family=${family}:${axes}&display=swap`;
+  return `https://fonts.googleapis.com/css2?family=${family}:${tags}@${values}&display=swap`;
 }
 
 /** Also escapes `<`, which could close the `<style>` element that the rule is pasted into. */

@@ -1,9 +1,5 @@
 import type { FontMatch } from '../search/fontMatch';
 
-// Smaller deviations are within the fit's error, and read as unmodified text.
-const MIN_TRACKING = 8;
-const MIN_WIDTH_CHANGE_PERCENT = 2;
-const MIN_SLANT_DEG = 1;
 const TRACKING_STEP = 5;
 
 /** The settings that reproduce the photographed text in a design program. */
@@ -16,18 +12,14 @@ export interface Lettering {
   slantDeg: number;
 }
 
+/** The service has already set deviations within the error of its fit to zero. */
 export function describeLettering(
   { letterSpacingEm, widthScale, slantDeg }: NonNullable<FontMatch['fitParameters']>,
   isPerspectiveCorrected: boolean,
 ): Lettering {
-  const widthChangePercent = roundDeviation((widthScale - 1) * 100, MIN_WIDTH_CHANGE_PERCENT, 1);
   return {
-    tracking: roundDeviation(letterSpacingEm * 1000, MIN_TRACKING, TRACKING_STEP),
-    widthPercent: isPerspectiveCorrected ? null : 100 + widthChangePercent,
-    slantDeg: roundDeviation(slantDeg, MIN_SLANT_DEG, 1),
+    tracking: Math.round((letterSpacingEm * 1000) / TRACKING_STEP) * TRACKING_STEP,
+    widthPercent: isPerspectiveCorrected ? null : Math.round(widthScale * 100),
+    slantDeg: Math.round(slantDeg),
   };
-}
-
-function roundDeviation(deviation: number, minMagnitude: number, step: number): number {
-  return Math.abs(deviation) < minMagnitude ? 0 : Math.round(deviation / step) * step;
 }

@@ -9,6 +9,13 @@ function createFont(overrides: Partial<FontMatch>): FontMatch {
 test.each([
   { weight: 400, isItalic: false, expectedFamily: 'Open+Sans:wght@400' },
   { weight: 700, isItalic: true, expectedFamily: 'Open+Sans:ital,wght@1,700' },
+  {
+    styleName: 'Condensed Italic',
+    isItalic: true,
+    expectedFamily: 'Open+Sans:ital,wdth,wght@1,75,400',
+  },
+  { styleName: '72pt Bold', weight: 700, expectedFamily: 'Open+Sans:opsz,wght@72,700' },
+  { styleName: 'Slanted 12°', isItalic: true, expectedFamily: 'Open+Sans:slnt,wght@-12,400' },
 ])('imports a Google font as $expectedFamily', ({ expectedFamily, ...style }) => {
   const [firstLine] = createCss(createFont({ license: 'google', ...style }), null).split('\n');
 
@@ -26,6 +33,14 @@ test('unmodified text in a font that is not from Google needs only its style', (
   font-style: normal;
 }
 `);
+});
+
+test.each([
+  ['SemiExpanded Bold', 'font-stretch: 112.5%;'],
+  ['144pt', 'font-variation-settings: "opsz" 144;'],
+  ['Slanted 12° Bold', 'font-style: oblique 12deg;'],
+])('selects the style %s with %s', (styleName, expectedDeclaration) => {
+  expect(createCss(createFont({ styleName }), null)).toContain(expectedDeclaration);
 });
 
 test('reproduces letter spacing, width and a slant to the right', () => {

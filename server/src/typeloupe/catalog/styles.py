@@ -15,6 +15,7 @@ from typeloupe.catalog.names import (
     WIDTH_NAMES,
     compose_style_name,
     extract_qualifier,
+    is_italic_name,
 )
 from typeloupe.rendering.fonts import NORMAL_AXIS_VALUES
 
@@ -30,7 +31,7 @@ class _Variant:
     """A departure from the normal axis values, which is repeated for every weight."""
 
     axis_values: dict[str, float]
-    qualifier: str = ""
+    qualifier: str = ""  # starts the style's name, from which the app derives its CSS
     is_italic: bool = False
 
 
@@ -60,7 +61,8 @@ def _list_variants(axes: dict[str, Axis]) -> list[_Variant]:
         variants.append(_Variant({"ital": axes["ital"].maximum}, is_italic=True))
     elif "slnt" in axes and axes["slnt"].minimum < 0 <= axes["slnt"].maximum:
         # A negative `slnt` leans to the right.
-        variants.append(_Variant({"slnt": axes["slnt"].minimum}, is_italic=True))
+        slant_deg = axes["slnt"].minimum
+        variants.append(_Variant({"slnt": slant_deg}, f"Slanted {-slant_deg:g}°"))
     if "wdth" in axes:
         variants += _list_width_variants(axes["wdth"])
     if "opsz" in axes:
@@ -84,7 +86,7 @@ def _list_weight_styles(face: Face, variant: _Variant) -> list[Style]:
         Style(
             name=compose_style_name(weight, is_italic, variant.qualifier),
             weight=weight,
-            is_italic=is_italic,
+            is_italic=is_italic or is_italic_name(variant.qualifier),
             axis_values=tuple(sorted(values.items())),
         )
         for weight, values in axis_values_by_weight.items()

@@ -11,7 +11,7 @@ from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.types import FitParameters
 
 # Smaller values are measurement noise, and are reported as unmodified text.
-MIN_LETTER_SPACING_EM = 0.006
+MIN_LETTER_SPACING_EM = 0.008
 MIN_WIDTH_CHANGE = 0.02
 MIN_SLANT_DEG = 1.0
 
