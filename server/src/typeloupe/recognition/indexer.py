@@ -8,6 +8,7 @@ import numpy as np
 from numpy.typing import NDArray
 from rapidfuzz.distance import LCSseq
 
+from typeloupe.recognition.backdrop import draw_letters, trim_boxes
 from typeloupe.recognition.letterforms.encoding import (
     BASIS_PATH,
     encode_letterforms,
@@ -24,7 +25,7 @@ from typeloupe.recognition.models import Model, apply_sigmoid, get_model_path
 from typeloupe.recognition.reading import TextReader
 from typeloupe.recognition.types import FontDescriptor
 from typeloupe.rendering.fonts import FontSource, load_font
-from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
+from typeloupe.rendering.rasterizer import create_transforms
 from typeloupe.rendering.shaping import shape_text
 
 # The frequent and the distinctive characters of each class. An import's time grows with them.
@@ -80,14 +81,11 @@ class FontIndexer:
 def _render_mask(source: FontSource, text: str) -> NDArray[np.float32]:
     """Return `text` as a strip in 0-1."""
     line = shape_text(load_font(source), text)
-    coverage = np.zeros((STRIP_HEIGHT_PX, WIDTH_MULTIPLE_PX), dtype=np.uint8)
-    if line.glyph_ids:
-        left, top, right, bottom = line.get_bounds()
-        scale = min(TEXT_HEIGHT_PX / (bottom - top), MAX_TEXT_WIDTH_PX / (right - left))
-        origin = (MARGIN_PX - scale * left, (STRIP_HEIGHT_PX - scale * (top + bottom)) / 2)
-        width = scale * (right - left) + 2 * MARGIN_PX
-        shape = (STRIP_HEIGHT_PX, math.ceil(width / WIDTH_MULTIPLE_PX) * WIDTH_MULTIPLE_PX)
-        coverage = rasterize_line(
-            line, create_transforms(line.origins * scale + origin, scale), shape
-        )
-    return coverage.astype(np.float32) / np.float32(255)
+    if not line.glyph_ids:
+        return np.zeros((STRIP_HEIGHT_PX, WIDTH_MULTIPLE_PX), dtype=np.float32)
+    left, top, right, bottom = trim_boxes(line).get_bounds()
+    scale = min(TEXT_HEIGHT_PX / (bottom - top), MAX_TEXT_WIDTH_PX / (right - left))
+    origin = (MARGIN_PX - scale * left, (STRIP_HEIGHT_PX - scale * (top + bottom)) / 2)
+    width = scale * (right - left) + 2 * MARGIN_PX
+    shape = (STRIP_HEIGHT_PX, math.ceil(width / WIDTH_MULTIPLE_PX) * WIDTH_MULTIPLE_PX)
+    return draw_letters(line, create_transforms(line.origins * scale + origin, scale), shape)

@@ -7,6 +7,7 @@ import numba
 import numpy as np
 from numpy.typing import NDArray
 
+from typeloupe.recognition.backdrop import draw_letters, trim_boxes
 from typeloupe.recognition.fitting.coverage_statistics import measure_coverage
 from typeloupe.recognition.fitting.refinement import find_boundaries
 from typeloupe.recognition.fitting.target import create_mask_target
@@ -16,7 +17,7 @@ from typeloupe.recognition.letterforms.measurement import (
     measure_glyphs,
 )
 from typeloupe.rendering.fonts import UNITS_PER_EM, FontSource, load_font
-from typeloupe.rendering.rasterizer import create_transforms, rasterize_line
+from typeloupe.rendering.rasterizer import create_transforms
 from typeloupe.rendering.shaping import ShapedLine, shape_text
 
 CHARACTERS = string.ascii_letters + string.digits
@@ -34,13 +35,14 @@ MIN_OWNED_SHARE = 0.75
 def measure_font(source: FontSource) -> tuple[GlyphMeasurements, NDArray[np.float64]]:
     """Return measurements from each origin, and advances, in pixels, for all CHARACTERS."""
     font = load_font(source)
-    line = shape_text(font, SPECIMEN_TEXT, {"liga": 0, "clig": 0})
+    line = trim_boxes(shape_text(font, SPECIMEN_TEXT, {"liga": 0, "clig": 0}))
     left, _, right, _ = line.get_bounds()
-    mean_height = np.mean(line.boxes[:, 3] - line.boxes[:, 1])
+    is_letter = [SPECIMEN_TEXT[index] != " " for index in line.character_indices]
+    mean_height = np.mean(line.boxes[:, 3] - line.boxes[:, 1], where=is_letter)
     scale = min(GLYPH_HEIGHT_PX / mean_height, MAX_SPECIMEN_WIDTH_PX / (right - left))
     transforms = create_transforms(line.origins * scale + (-left * scale, BASELINE_Y), scale)
     shape = (SPECIMEN_HEIGHT_PX, int((right - left) * scale) + 2)
-    coverage = rasterize_line(line, transforms, shape) * np.float32(1 / 255)
+    coverage = draw_letters(line, transforms, shape)
     small_letters = create_mask_target(coverage[:, : shape[1] // 4], zoom=0.5)
     measurements = measure_line(
         coverage, line, transforms, measure_coverage(small_letters.coverage).shear
