@@ -73,6 +73,15 @@ def test_a_script_brings_scripts_before_italics(catalog):
     assert catalog.list_packages(recognition) == ["pacifico", "lora"]
 
 
+def test_a_script_outside_the_catalog_brings_scripts_first(catalog):
+    scripts = {"dancing-script", "great-vibes", "kaushan-script", "lobster", "oleo-script"}
+    scripts |= {"pacifico", "sacramento", "satisfy", "yellowtail"}
+
+    packages = catalog.list_packages(catalog.recognize_crop(render_crop("caveat")))
+
+    assert set(packages[:5]) <= scripts
+
+
 def test_returns_eligible_fonts_only(catalog):
     recognition = catalog.recognize_crop(render_crop("lobster"), packages={"arvo", "oleo-script"})
 

@@ -9,7 +9,7 @@ from typeloupe.recognition.spelling import Speller, splice_typed_text
 
 def create_speller(catalog, misread_text):
     crop = render_crop("lora")
-    fitter = LineFitter(crop, LineSegmenter().find_line(crop))
+    fitter = LineFitter(LineSegmenter().find_line(crop))
     row_index = catalog.styles.index(("lora", 400, "normal"))
     fit = fitter.fit_text(catalog.font_index.sources[row_index], misread_text)
     return Speller(fitter, catalog.font_index, row_index, misread_text, fit)

@@ -7,11 +7,9 @@ nearest fonts start the loop, and each better font divides and spells the line b
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 
-import numpy as np
-from numpy.typing import NDArray
-
 from typeloupe.recognition.fitting.fitter import LineFitter
 from typeloupe.recognition.reading import Reading
+from typeloupe.recognition.resemblance import Resemblance
 from typeloupe.recognition.retrieval import FontSearch, find_lowest
 from typeloupe.recognition.spelling import Speller
 from typeloupe.recognition.types import FontIndex
@@ -43,13 +41,13 @@ def choose_alignment(alignments: Iterable[Alignment]) -> Alignment | None:
 
 
 class LineAligner:
-    def __init__(
-        self, fitter: LineFitter, font_index: FontIndex, similarities: NDArray[np.float32]
-    ) -> None:
+    def __init__(self, fitter: LineFitter, font_index: FontIndex, resemblance: Resemblance) -> None:
         self._fitter = fitter
         self._font_index = font_index
-        self._similarities = similarities
-        self._embedded_rows = find_lowest(-similarities, max(count for _, count in ROUNDS)).tolist()
+        self._resemblance = resemblance
+        self._embedded_rows = find_lowest(
+            -resemblance.similarities, max(count for _, count in ROUNDS)
+        ).tolist()
 
     def align_readings(self, readings: Iterable[Reading], typed_text: str) -> Iterator[Alignment]:
         """Yield an alignment for each distinct reading that a font can draw."""
@@ -94,4 +92,4 @@ class LineAligner:
 
     def _search_letters(self, leader: Speller) -> FontSearch:
         letters = self._fitter.measure_letters(leader.fit, leader.text)
-        return FontSearch(self._font_index, self._similarities, letters, leader.row_index)
+        return FontSearch(self._font_index, self._resemblance, letters, leader.row_index)

@@ -3,7 +3,6 @@
 from collections.abc import Iterable
 
 import numpy as np
-from numpy.typing import NDArray
 
 from typeloupe.recognition.alignment import Alignment
 from typeloupe.recognition.evidence import POOR_RESIDUAL, Evidence, describe_crop
@@ -18,8 +17,8 @@ FINALIST_COUNT = 8
 FINALIST_MARGIN = 8.0  # in log odds, below the best coarse fit
 TIE_MARGIN = 0.01
 # Among fonts that merely resemble a script or a stencil, those of another kind lose odds.
-MAX_TAG_COST = 8.0  # in log odds
-TAG_COST_RESIDUALS = (0.05, 0.15)  # where the cost starts, and where it is full
+MAX_TAG_COST = 14.0  # in log odds
+TAG_COST_RESIDUALS = (0.05, 0.11)  # where the cost starts, and where it is full
 
 
 class CandidateComparison:
@@ -29,13 +28,7 @@ class CandidateComparison:
     for finalists, so that a font is examined, and scored, alike in every category.
     """
 
-    def __init__(
-        self,
-        alignment: Alignment,
-        tag_probabilities: NDArray[np.float32],
-        scorer: Scorer,
-        font_index: FontIndex,
-    ) -> None:
+    def __init__(self, alignment: Alignment, scorer: Scorer, font_index: FontIndex) -> None:
         self._fitter = alignment.leader.fitter
         self._leading_fit = alignment.leader.fit
         self._contenders = alignment.search.nearest_candidates[:CONTENDER_COUNT]
@@ -44,8 +37,6 @@ class CandidateComparison:
         self._scorer = scorer
         self._sources = font_index.sources
         self._log_priors = font_index.log_priors
-        self._style_tags = font_index.style_tags
-        self._tag_probabilities = tag_probabilities
 
     def rank_candidates(self, candidates: list[Candidate]) -> list[Evidence]:
         """Return the evidence for each candidate that can draw its text, best first."""
@@ -88,8 +79,9 @@ class CandidateComparison:
 
     def _weigh_evidence(self, candidate: Candidate, fits: tuple[GlyphFit, ...]) -> Evidence:
         row = candidate.row_indices[0]
-        tag_mismatch = abs(self._tag_probabilities - self._style_tags[row]).sum()
-        tag_cost = tag_mismatch * np.interp(fits[0].residual, TAG_COST_RESIDUALS, (0, MAX_TAG_COST))
+        tag_cost = candidate.tag_mismatch * np.interp(
+            fits[0].residual, TAG_COST_RESIDUALS, (0, MAX_TAG_COST)
+        )
         log_prior = float(self._log_priors[row] - tag_cost)
         return self._scorer.weigh_evidence(self._crop_features, log_prior, candidate, fits)
 

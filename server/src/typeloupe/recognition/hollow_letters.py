@@ -1,6 +1,5 @@
 """Fills letters that are drawn as outlines, so that they match the solid font they came from."""
 
-from collections.abc import Iterator
 from dataclasses import replace
 
 import cv2
@@ -13,14 +12,7 @@ STROKE_THRESHOLD = 0.3
 MIN_INNER_EDGE_RATIO = 0.65
 
 
-def list_line_variants(line: TextLine) -> Iterator[TextLine]:
-    """Yield the line as it is and, if its letters may be hollow, with them filled."""
-    yield line
-    if filled_line := _fill_hollow_letters(line):
-        yield filled_line
-
-
-def _fill_hollow_letters(line: TextLine) -> TextLine | None:
+def fill_hollow_letters(line: TextLine) -> TextLine | None:
     """Return the line with the outlines' interiors as its mask, or None if it is not hollow."""
     strokes = (line.mask > STROKE_THRESHOLD * line.mask.max()).view(np.uint8)
     contours, hierarchy = cv2.findContours(strokes, cv2.RETR_TREE, cv2.CHAIN_APPROX_NONE)

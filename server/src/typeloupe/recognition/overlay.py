@@ -1,5 +1,7 @@
 """Draws a fit in the crop's own pixels, with the line's tilt and arch."""
 
+from collections.abc import Iterable
+
 import numpy as np
 from numpy.typing import NDArray
 
@@ -7,24 +9,27 @@ from typeloupe.recognition.fitting.fitter import LineFitter
 from typeloupe.recognition.fitting.refinement import GlyphFit
 from typeloupe.recognition.fitting.variants import find_best_variant
 from typeloupe.recognition.geometry import StripFrame
-from typeloupe.recognition.hollow_letters import list_line_variants
 from typeloupe.recognition.segmentation import TextLine
 from typeloupe.rendering.fonts import FontSource
 from typeloupe.rendering.rasterizer import rasterize_line
 
 
 def fit_overlay(
-    crop: NDArray[np.uint8], line: TextLine, source: FontSource, text: str
+    lines: Iterable[TextLine], source: FontSource, text: str
 ) -> NDArray[np.uint8] | None:
-    """Return coverage of the crop's size, or None if the font draws nothing for `text`."""
+    """Return coverage of the crop's size, fitted to the best of `lines`, the variants of one line.
+
+    Return None if the font draws nothing for `text`.
+    """
     fits = []
-    for variant in list_line_variants(line):
-        fitter = LineFitter(crop, variant)
+    for line in lines:
+        fitter = LineFitter(line)
         if fit := fitter.fit_text(source, text):
-            fits.append(fitter.refine_on_mask(find_best_variant(fitter, source, text, fit)))
+            fits.append((fitter.refine_on_mask(find_best_variant(fitter, source, text, fit)), line))
     if not fits:
         return None
-    return _draw_fit(min(fits, key=lambda fit: fit.mismatch), line.frame, crop.shape[:2])
+    best_fit, best_line = min(fits, key=lambda entry: entry[0].mismatch)
+    return _draw_fit(best_fit, best_line.frame, best_line.crop.shape[:2])
 
 
 def _draw_fit(fit: GlyphFit, frame: StripFrame, shape: tuple[int, ...]) -> NDArray[np.uint8]:

@@ -13,13 +13,13 @@ from typeloupe.recognition.evidence import Evidence
 from typeloupe.recognition.fitting.fitter import LineFitter
 from typeloupe.recognition.fitting.parameters import measure_fit_parameters, round_fit_parameters
 from typeloupe.recognition.grouping import FontGroup, group_fonts
-from typeloupe.recognition.hollow_letters import list_line_variants
 from typeloupe.recognition.letter_case import copy_case
-from typeloupe.recognition.models import Model, apply_sigmoid
+from typeloupe.recognition.line_variants import list_line_variants
+from typeloupe.recognition.models import Model
 from typeloupe.recognition.overlay import fit_overlay
 from typeloupe.recognition.reading import Reading, TextReader
 from typeloupe.recognition.rereading import list_readings
-from typeloupe.recognition.retrieval import compute_similarities
+from typeloupe.recognition.resemblance import measure_resemblance
 from typeloupe.recognition.runtime import prepare_runtime
 from typeloupe.recognition.scoring import Scorer, convert_to_score
 from typeloupe.recognition.screening import Content, ContentScreener
@@ -81,16 +81,13 @@ class FontRecognizer:
 
         with _time_stage("search", durations_ms):
             alignment = choose_alignment(
-                self._list_alignments(image, line, reading, font_index, typed_text)
+                self._list_alignments(line, reading, font_index, typed_text)
             )
             if alignment is None:
                 return reading.text, []
             candidates = alignment.search.select_candidates(eligible_rows)
         with _time_stage("compare", durations_ms):
-            _, tag_logits = self._embedder.run_on_mask(line.mask)
-            comparison = CandidateComparison(
-                alignment, apply_sigmoid(tag_logits), self._scorer, font_index
-            )
+            comparison = CandidateComparison(alignment, self._scorer, font_index)
             ranking = comparison.rank_candidates(candidates)
         # Only the crop's own font shows which case was typed.
         if ranking and ranking[0].log_odds >= 0:
@@ -98,18 +95,13 @@ class FontRecognizer:
         return copy_case(typed_text or reading.text, alignment.leader.text), ranking
 
     def _list_alignments(
-        self,
-        image: NDArray[np.uint8],
-        line: TextLine,
-        reading: Reading,
-        font_index: FontIndex,
-        typed_text: str,
+        self, line: TextLine, reading: Reading, font_index: FontIndex, typed_text: str
     ) -> Iterator[Alignment]:
-        """Yield alignments of the line as it is, then with its outlines filled."""
-        for variant in list_line_variants(line):
-            embedding, _ = self._embedder.run_on_mask(variant.mask)
-            similarities = compute_similarities(font_index, embedding, reading.text)
-            aligner = LineAligner(LineFitter(image, variant), font_index, similarities)
+        for variant in list_line_variants(self._segmenter, line):
+            resemblance = measure_resemblance(
+                self._embedder, font_index, variant.mask, reading.text
+            )
+            aligner = LineAligner(LineFitter(variant), font_index, resemblance)
             yield from aligner.align_readings(
                 list_readings(self._reader, variant, reading, typed_text), typed_text
             )
@@ -119,7 +111,9 @@ class FontRecognizer:
     ) -> NDArray[np.uint8] | None:
         """Return the coverage of `text` fitted to an RGB crop, or None if it cannot be fitted."""
         line = self._segmenter.find_line(image)
-        return fit_overlay(image, line, source, text) if line else None
+        if line is None:
+            return None
+        return fit_overlay(list_line_variants(self._segmenter, line), source, text)
 
 
 def _create_match(group: FontGroup) -> FontMatch:

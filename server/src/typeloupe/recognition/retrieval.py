@@ -1,4 +1,4 @@
-"""Stage 3: finds likely fonts by their embeddings and letterforms. All vector search is here."""
+"""Stage 3: finds likely fonts by their embeddings and letterforms."""
 
 from collections import Counter
 from collections.abc import Iterator
@@ -11,6 +11,7 @@ from numpy.typing import NDArray
 from typeloupe.recognition.equivalence import rank_as_leader
 from typeloupe.recognition.letter_case import list_case_variants
 from typeloupe.recognition.letterforms.matching import LineLetters, compute_costs, estimate_costs
+from typeloupe.recognition.resemblance import Resemblance
 from typeloupe.recognition.types import LETTERFORM_SHAPE, FontIndex
 
 FAMILY_COUNT = 33
@@ -22,9 +23,8 @@ MAX_COPY_COST_DIFFERENCE = 1.5
 MEAN_COPY_CODE_DIFFERENCE = 0.5
 MAX_COPY_CODE_DIFFERENCE = 6
 SIMILARITY_WEIGHT = 5.0  # of the embedding's cosine, against letterform costs
+TAG_MISMATCH_COST = 10.0  # makes room for other scripts beside a script, and so for stencils
 LEADER_BONUS = 6.0  # keeps the best font so far a candidate, even if its letterforms mislead
-CAPITAL_WEIGHT = 1.3  # a capital fills more of the strip than a small letter
-MIN_CLASS_SHARE = 0.3  # a rarer class of characters is not worth a pass over its vectors
 MAX_STYLES_PER_FAMILY = 4
 MAX_EXTRA_STYLE_COUNT = 14
 EXTRA_STYLE_MARGIN = 6.0  # above the first candidate's letterform cost
@@ -35,21 +35,8 @@ class Candidate:
     row_indices: tuple[int, ...]  # fonts with the same letterforms for the text, the original first
     text: str  # in the case that suits this font
     similarity: float  # cosine of the embeddings
+    tag_mismatch: float
     letterform_cost: float
-
-
-def compute_similarities(
-    font_index: FontIndex, embedding: NDArray[np.float32], text: str
-) -> NDArray[np.float32]:
-    """Return every font's cosine, weighted by the text's small letters, capitals and digits."""
-    counts = [sum(map(test, text)) for test in (str.islower, str.isupper, str.isdigit)]
-    weights = np.array(counts if any(counts) else [1, 1, 1]) * [1, CAPITAL_WEIGHT, 1]
-    weights[weights < MIN_CLASS_SHARE * weights.sum()] = 0
-    similarities = np.zeros(len(font_index.family_indices), dtype=np.float32)
-    for embeddings, weight in zip(font_index.embeddings, weights / weights.sum(), strict=True):
-        if weight > 0:
-            similarities += embeddings @ (float(weight) * embedding)
-    return similarities
 
 
 def find_lowest(values: NDArray[np.float32], count: int) -> NDArray[np.intp]:
@@ -66,15 +53,18 @@ class FontSearch:
     def __init__(
         self,
         font_index: FontIndex,
-        similarities: NDArray[np.float32],
+        resemblance: Resemblance,
         letters: LineLetters,
         leading_row: int,
     ) -> None:
         self._font_index = font_index
-        self._similarities = similarities
+        self._resemblance = resemblance
         self._letters = letters
         self.text = letters.text
-        self._prior_costs = -SIMILARITY_WEIGHT * similarities
+        self._prior_costs = (
+            TAG_MISMATCH_COST * resemblance.tag_mismatches
+            - SIMILARITY_WEIGHT * resemblance.similarities
+        )
         self._prior_costs[leading_row] -= LEADER_BONUS
         self._spellings = list_case_variants(letters.text)
         self._estimates = (
@@ -139,9 +129,13 @@ class FontSearch:
                 differences.sum(axis=1) < MEAN_COPY_CODE_DIFFERENCE * codes.shape[1]
             ) & (differences.max(axis=1) <= MAX_COPY_CODE_DIFFERENCE)
             is_unlisted &= ~is_copy
-            text = self._spellings[costs_by_spelling[:, position].argmin()]
-            similarity = float(self._similarities[rows[position]])
-            yield Candidate(tuple(rows[is_copy].tolist()), text, similarity, letterform_cost)
+            yield Candidate(
+                row_indices=tuple(rows[is_copy].tolist()),
+                text=self._spellings[costs_by_spelling[:, position].argmin()],
+                similarity=float(self._resemblance.similarities[rows[position]]),
+                tag_mismatch=float(self._resemblance.tag_mismatches[rows[position]]),
+                letterform_cost=letterform_cost,
+            )
 
     def _compute_costs(self, rows: NDArray[np.intp]) -> NDArray[np.float32]:
         """Return (spelling_count, row_count) costs. Only the first rows try the other cases."""

@@ -27,6 +27,7 @@ MIN_RISE = 0.02
 
 @dataclass(frozen=True)
 class TextLine:
+    crop: NDArray[np.uint8]  # (height, width, 3), in which `frame` lies
     frame: StripFrame
     image: NDArray[np.uint8]  # (STRIP_HEIGHT_PX, width, 3)
     mask: NDArray[np.float32]  # (STRIP_HEIGHT_PX, width), the letters' coverage in 0-1
@@ -61,7 +62,7 @@ class LineSegmenter:
                 mask, frame.trace_baseline(baseline), frame.find_outside_pixels(crop.shape)
             )
             confidence = float(baseline_map.max(axis=0)[columns].mean())
-            line = TextLine(frame, image, mask, background_color, confidence)
+            line = TextLine(crop, frame, image, mask, background_color, confidence)
 
             rows, columns = np.nonzero(mask >= FOREGROUND_THRESHOLD * mask.max())
             along, below = baseline.map_from_crop(*frame.map_to_crop(columns + 0.5, rows + 0.5))

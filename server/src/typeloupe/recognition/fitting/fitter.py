@@ -24,11 +24,11 @@ MAX_MODEL_RESIDUAL = 0.12
 
 
 class LineFitter:
-    def __init__(self, crop: NDArray[np.uint8], line: TextLine) -> None:
+    def __init__(self, line: TextLine) -> None:
         self.line = line
         self._coarse_target = create_mask_target(line.mask, COARSE_ZOOM)
         self.mask_target = create_mask_target(line.mask, 1)
-        self.matte_target = create_matte_target(crop, line)
+        self.matte_target = create_matte_target(line)
         self._statistics = measure_coverage(self._coarse_target.coverage)
         self._coarse_fits: dict[tuple[FontSource, tuple[int, ...], tuple[int, ...]], GlyphFit] = {}
 

@@ -24,10 +24,10 @@ COLOR_TRANSFORM = np.array(
 Image = NDArray[np.float32]
 
 
-def create_matte_target(crop: NDArray[np.uint8], line: TextLine) -> FitTarget:
+def create_matte_target(line: TextLine) -> FitTarget:
     """Express each pixel near the mask as a mixture of the local background and text colors."""
     zoom = min(ZOOMS, key=lambda zoom: abs(zoom * line.frame.scale - 1))
-    strip = line.frame.resize_frame(zoom).extract_strip(crop, line.background_color)
+    strip = line.frame.resize_frame(zoom).extract_strip(line.crop, line.background_color)
     size = strip.shape[1::-1]
     colors = np.asarray(cv2.transform(strip.astype(np.float32), COLOR_TRANSFORM), np.float32)
 
