@@ -1,6 +1,8 @@
 """Command that fits the scorers, and sets where "exact match" begins."""
 
+from functools import partial
 from itertools import islice
+from multiprocessing import get_context
 from pathlib import Path
 
 import click
@@ -23,13 +25,21 @@ FALSE_EXACT_SHARE = 0.06  # of the crops whose font is not among the candidates
 @click.command()
 @click.argument("corpus_directory", type=click.Path(exists=True, path_type=Path))
 @click.option("--crops", "crop_count", default=2000)
-def main(corpus_directory: Path, crop_count: int) -> None:
+@click.option("--processes", "process_count", default=1, help="At most one per core.")
+def main(corpus_directory: Path, crop_count: int, process_count: int) -> None:
     """Replace both scorers in the recognition package. The present ones pick the finalists."""
+    collect = partial(collect_rankings, corpus_directory, crop_count // process_count)
+    with get_context("spawn").Pool(process_count) as pool:
+        batches = pool.map(collect, range(process_count))
+    calibrate_scorers([ranking for batch in batches for ranking in batch])
+
+
+def collect_rankings(corpus_directory: Path, crop_count: int, seed: int) -> list[list[Example]]:
     corpus = load_corpus(corpus_directory)
     fonts = select_listed_fonts(corpus)
     font_index = create_font_index([font.source for font in fonts], [font.family for font in fonts])
-    results = islice(generate_rankings(corpus, fonts, font_index, seed=2), crop_count)
-    calibrate_scorers([ranking for _, ranking in tqdm(results, total=crop_count)])
+    rankings = islice(generate_rankings(corpus, fonts, font_index, seed), crop_count)
+    return list(tqdm(rankings, total=crop_count, disable=None))
 
 
 def calibrate_scorers(examples: list[list[Example]]) -> None:

@@ -3,7 +3,7 @@
 import torch
 from torch import Tensor, nn
 
-LEARNING_RATE = 3e-3
+LEARNING_RATE = 2e-3
 WEIGHT_DECAY = 0.05
 MOMENTUM = 0.95
 UPDATE_RMS = 0.2  # about AdamW's, so that both take one learning rate

@@ -63,8 +63,8 @@ def create_font_index(sources: list[FontSource], family_names: list[str]) -> Fon
 
 def generate_rankings(
     corpus: Corpus, listed_fonts: list[CorpusFont], font_index: FontIndex, seed: int
-) -> Iterator[tuple[CorpusFont, list[Example]]]:
-    """Yield a crop's font and its candidates, endlessly. Copies of a design count once."""
+) -> Iterator[list[Example]]:
+    """Yield the candidates of one crop after another. Copies of a design count once."""
     randomness, recognizer = Randomness(seed), FontRecognizer()
     styles_by_design: dict[bytes, list[CorpusFont]] = defaultdict(list)
     for _, styles in groupby(corpus.fonts, key=lambda font: font.family):
@@ -88,7 +88,7 @@ def generate_rankings(
         with suppress(NoLatinGlyphsError):
             _, ranking = recognizer.rank_candidates(crop, font_index, all_rows, None, {})
             if ranking:
-                yield font, [_label_evidence(evidence, font, listed_fonts) for evidence in ranking]
+                yield [_label_evidence(evidence, font, listed_fonts) for evidence in ranking]
 
 
 def _label_evidence(

@@ -29,7 +29,12 @@ class Segmenter(nn.Module):
             nn.Sequential(create_convolution(fine, coarse, 2), create_convolution(coarse, coarse))
             for fine, coarse in steps
         )
-        self.context = nn.Sequential(LineContext(last), ResidualBlock(last, horizontal_dilation=2))
+        self.context = nn.Sequential(
+            LineContext(last),
+            ResidualBlock(last, horizontal_dilation=2),
+            LineContext(last),
+            ResidualBlock(last, horizontal_dilation=3),
+        )
         self.reducers = nn.ModuleList(nn.Conv2d(coarse, fine, 1) for fine, coarse in steps[::-1])
         self.decoders = nn.ModuleList(create_convolution(fine, fine) for fine, _ in steps[::-1])
         self.head = nn.Sequential(

@@ -1,5 +1,7 @@
 """Paints what lies behind the text."""
 
+import math
+
 import cv2
 import numpy as np
 from numpy.typing import NDArray
@@ -9,12 +11,14 @@ from training.synthesis.randomness import Picture, Plane, Randomness
 
 Shape = tuple[int, ...]
 
+BACKGROUND_WEIGHTS = {"flat": 38, "gradient": 8, "grain": 11, "tinted": 23, "photo": 14, "bands": 6}
+
 
 def paint_background(
     randomness: Randomness, textures: list[NDArray[np.uint8]], shape: Shape
 ) -> Picture:
     background = sample_color(randomness)
-    kind = randomness.choices(["flat", "gradient", "grain", "tinted", "photo"], [42, 8, 12, 26, 12])
+    kind = randomness.choices(list(BACKGROUND_WEIGHTS), list(BACKGROUND_WEIGHTS.values()))
     if kind == ["gradient"]:
         ramp = np.clip(0.3 + 0.25 * randomness.sample_smooth_noise(shape, 200, 300), 0, 1)
         background = blend_pictures(background, sample_color(randomness), ramp)
@@ -26,6 +30,8 @@ def paint_background(
         background = background + relief * (background if randomness.flip_coin(0.6) else 0.6)
     elif kind == ["photo"]:
         background = sample_texture(randomness, textures, shape)
+    elif kind == ["bands"]:
+        background = _paint_bands(randomness, background, shape)
 
     if randomness.flip_coin(0.15):
         for _ in range(randomness.randint(1, 3)):
@@ -69,6 +75,28 @@ def draw_shapes(randomness: Randomness, shape: Shape) -> Plane:
         else:
             cv2.rectangle(canvas, (x, y), (x + size[0], y + 2 * size[1]), (255,), thickness)
     return canvas.astype(np.float32) / np.float32(255)
+
+
+def draw_blot(randomness: Randomness, shape: Shape, text_height_px: float) -> Plane:
+    """Return an ellipse smaller than a letter, such as a bolt, a leaf or a sticker."""
+    canvas = np.zeros(shape, dtype=np.uint8)
+    center = (randomness.randrange(shape[1]), randomness.randrange(shape[0]))
+    radii = [max(1, round(text_height_px * randomness.uniform(0.04, 0.35))) for _ in range(2)]
+    angle_deg = randomness.uniform(0, 180)
+    cv2.ellipse(canvas, center, radii, angle_deg, 0, 360, (255,), cv2.FILLED, cv2.LINE_AA)
+    return canvas.astype(np.float32) / np.float32(255)
+
+
+def _paint_bands(randomness: Randomness, base_color: Picture, shape: Shape) -> Picture:
+    """Return bent stripes of many colors, as on a poster."""
+    rows, columns = np.indices(shape, dtype=np.float32) / np.float32(shape[0])
+    angle_rad = randomness.uniform(0, math.pi)
+    bend = randomness.sample_smooth_noise(shape, shape[0], shape[0]) * randomness.uniform(0, 0.3)
+    distances = rows * math.cos(angle_rad) + columns * math.sin(angle_rad) + bend
+    palette = np.hstack([sample_color(randomness)[:, 0] for _ in range(randomness.randint(2, 7))])
+    band_indices = np.floor(distances * randomness.sample_log_uniform(1, 12)).astype(np.intp)
+    bands = palette[:, band_indices % palette.shape[1]]
+    return base_color + (bands - base_color) * randomness.uniform(0.25, 0.9)
 
 
 def _draw_grid(randomness: Randomness, shape: Shape) -> Plane:

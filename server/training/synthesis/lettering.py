@@ -18,7 +18,15 @@ from training.synthesis.painting import (
 from training.synthesis.randomness import Picture, Plane, Randomness
 from training.synthesis.typesetting import PlacedLine
 
-EFFECT_WEIGHTS = {"none": 82, "shadow": 5, "raised": 5, "outline": 4, "hollow": 2, "glow": 2}
+EFFECT_WEIGHTS = {
+    "none": 77,
+    "shadow": 6,
+    "raised": 5,
+    "embossed": 2,
+    "outline": 5,
+    "hollow": 2,
+    "glow": 3,
+}
 
 
 def cut_stencil_bridges(
@@ -94,6 +102,11 @@ def paint_effect(
         background = blend_pictures(background, fill * randomness.uniform(0.2, 0.65), sides)
         bevel = coverage - shift_plane(coverage, offset_x / 3, offset_y / 3)
         fill = fill + randomness.uniform(0, 0.35) * bevel
+    elif effect == "embossed":  # only light and shade show the letters
+        relief = blur_plane(coverage, depth_px / 2)
+        shading = relief - shift_plane(relief, offset_x / 2, offset_y / 2)
+        fill = background + randomness.uniform(0, 0.15) * (fill - background)
+        return blend_pictures(background, fill, coverage) + randomness.uniform(0.2, 0.6) * shading
     elif effect == "outline":
         outline = dilate_plane(coverage, depth_px * 0.7)
         if randomness.flip_coin(0.4):

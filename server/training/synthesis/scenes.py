@@ -5,7 +5,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from training.corpus import Corpus
-from training.synthesis.backgrounds import draw_shapes, paint_background, sample_texture
+from training.synthesis.backgrounds import draw_blot, draw_shapes, paint_background, sample_texture
 from training.synthesis.camera import compress_image, photograph_picture, quantize_picture
 from training.synthesis.lettering import paint_lettering
 from training.synthesis.painting import blend_pictures, sample_color, sample_contrasting_color
@@ -41,6 +41,9 @@ def paint_scene(
             color = sample_contrasting_color(randomness, background)
             background = blend_pictures(background, color, clutter)
     picture = paint_lettering(randomness, background, letters, text_height_px)
+    if randomness.flip_coin(0.03):
+        obstacle = draw_blot(randomness, shape, text_height_px)
+        picture = blend_pictures(picture, sample_color(randomness), obstacle)
 
     if is_photograph:
         return photograph_picture(randomness, picture, text_height_px)

@@ -62,7 +62,7 @@ def sample_typography(randomness: Randomness) -> Typography:
     spacing_range = randomness.choices([(0, 0), (-0.05, 0.1), (0.1, 0.5)], [64, 30, 6])[0]
     letter_spacing_em = randomness.uniform(*spacing_range)
     features = dict(NO_LIGATURES) if letter_spacing_em and randomness.flip_coin(0.7) else {}
-    if randomness.flip_coin(0.08):
+    if randomness.flip_coin(0.15):
         features |= dict.fromkeys(randomness.sample(OPTIONAL_FEATURES, 2), 1)
     if randomness.flip_coin(0.1):
         features["kern"] = 0

@@ -11,6 +11,7 @@ from typeloupe.recognition.segmentation import TextLine
 # A wrong refusal costs the user more than a poor list of matches does.
 MIN_REFUSAL_PROBABILITY = 0.7
 MIN_TYPED_REFUSAL_PROBABILITY = 0.99  # the user has seen Latin letters
+MIN_OTHER_SCRIPT_PROBABILITY = 0.5  # in doubt, "no match" misleads less than naming a cause
 
 
 class Content(IntEnum):
@@ -26,11 +27,13 @@ class ContentScreener:
 
     def classify_content(self, line: TextLine, reading: Reading, typed_text: str) -> Content:
         features = describe_content(self._script_classifier, line, reading)
-        latin, other_script, no_text = apply_softmax(self._screener.run_on_features(features))
+        latin, other_script, _ = apply_softmax(self._screener.run_on_features(features))
         threshold = MIN_TYPED_REFUSAL_PROBABILITY if typed_text else MIN_REFUSAL_PROBABILITY
         if 1 - latin < threshold:
             return Content.LATIN
-        return Content.OTHER_SCRIPT if other_script > no_text else Content.NO_TEXT
+        return (
+            Content.OTHER_SCRIPT if other_script > MIN_OTHER_SCRIPT_PROBABILITY else Content.NO_TEXT
+        )
 
 
 def describe_content(script_classifier: Model, line: TextLine, reading: Reading) -> list[float]:
