@@ -19,7 +19,7 @@ from training.calibration.scorers import fit_scorers, stack_rankings
 from training.corpus import load_corpus
 from training.export import export_feature_network
 
-FALSE_EXACT_SHARE = 0.06  # of the crops whose font is not among the candidates
+FALSE_EXACT_SHARE = 0.05  # of the crops whose font is not among the candidates
 
 
 @click.command()
